@@ -1,0 +1,45 @@
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The package's react-native export is an .mjs file, which Jest does not transform.
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+};
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify',
+  'standard-navigation',
+];
+
+function createScreenProject(platform) {
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'unit',
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+      setupFilesAfterEnv: ['<rootDir>/test/setupProperties.ts'],
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};
