@@ -1,0 +1,26 @@
+import { Platform } from 'react-native';
+import type { PdfReader } from '@/core/ports/pdfReader';
+import { PageReader } from '@/modules/page-reader';
+
+export function createPdfReader(createOutputUri: () => string): PdfReader {
+  return {
+    async open(uri, password) {
+      const result = await PageReader.inspectPdf(uri, password);
+      if (result.status !== 'opened') return result.status;
+      return {
+        pageCount: result.pageCount,
+        async renderPage(pageIndex, maxEdge) {
+          const outputUri = createOutputUri();
+          return {
+            uri: outputUri,
+            ...(await PageReader.renderPdfPage(uri, password, pageIndex, maxEdge, outputUri)),
+          };
+        },
+        getTextLayer: async (pageIndex) =>
+          Platform.OS === 'ios' ? PageReader.getPdfTextLayer(uri, password, pageIndex) : null,
+        // The native module opens the file for each call and holds no handle.
+        close: () => Promise.resolve(),
+      };
+    },
+  };
+}
