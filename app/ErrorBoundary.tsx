@@ -1,0 +1,21 @@
+import { Component, type ReactNode } from 'react';
+import { FailureScreen } from '@/components/ui/FailureScreen';
+
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <FailureScreen
+        title="Something went wrong"
+        message="Your saved documents are not affected."
+        onRetry={() => this.setState({ hasError: false })}
+      />
+    );
+  }
+}

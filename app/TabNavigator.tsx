@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import { HomeScreen } from '@/components/Home/HomeScreen';
+import { LibraryScreen } from '@/components/Library/LibraryScreen';
+import { TabBar } from '@/components/ui/TabBar';
+import { useArchive } from '@/context/ArchiveContext';
+import { createCaptureStore } from '@/store/captureStore';
+import { getSharedStore } from '@/store/sharedStores';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(Icon: LucideIcon) {
+  return {
+    tabBarIcon: ({ color, size }: { color: string; size: number }) => <Icon color={color} size={size} />,
+  };
+}
+
+export function TabNavigator() {
+  const { chooseSource } = getSharedStore(useArchive(), createCaptureStore).getState();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} onCapture={chooseSource} />}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions(House)} />
+      <Tab.Screen name="Library" component={LibraryScreen} options={createTabOptions(LibraryBig)} />
+    </Tab.Navigator>
+  );
+}

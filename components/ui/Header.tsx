@@ -1,0 +1,118 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { LucideIcon } from 'lucide-react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/context/ThemeContext';
+import { darkenColor, getBinderForeground } from '@/styles/binderColors';
+import { FIXED_COLORS } from '@/styles/colors';
+import { HEADER_OVERLAP, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '@/styles/metrics';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const OVERSCROLL_HEIGHT = 600;
+const LONG_TITLE_LENGTH = 22;
+
+/** The binder colour of the current screen's header; undefined for the brand green. */
+export const HeaderColourContext = createContext<string | undefined>(undefined);
+
+export function useHeaderForeground(): string {
+  const binderColour = use(HeaderColourContext);
+  return binderColour ? getBinderForeground(binderColour) : FIXED_COLORS.white;
+}
+
+/** Horizontal, so that the header and its extension join without a seam. */
+function HeaderGradient(props: ViewProps) {
+  const { colors } = useTheme();
+  const binderColour = use(HeaderColourContext);
+  const stops = binderColour
+    ? ([darkenColor(binderColour, 0.82), binderColour] as const)
+    : ([colors.headerStart, colors.headerEnd] as const);
+  return <LinearGradient {...props} colors={stops} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} />;
+}
+
+/** The rounded lower edge of the header. It lies behind the first card and scrolls away with it. */
+export function HeaderExtension() {
+  return <HeaderGradient style={styles.extension} />;
+}
+
+export function HeaderButton({
+  icon: Icon,
+  label,
+  onPress,
+}: {
+  icon: LucideIcon;
+  label: string;
+  onPress(): void;
+}) {
+  const foreground = useHeaderForeground();
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <Icon size={21} color={foreground} />
+    </Touchable>
+  );
+}
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, leading, actions }: HeaderProps) {
+  const insets = useSafeAreaInsets();
+  const color = useHeaderForeground();
+  return (
+    <HeaderGradient style={[styles.header, { paddingTop: insets.top + 10 }]}>
+      {leading}
+      <View style={[styles.text, !leading && styles.indented]}>
+        <AppText
+          variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={{ color }}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4} style={{ color }}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </HeaderGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 16,
+  },
+  text: { flex: 1, minHeight: 48, justifyContent: 'center' },
+  indented: { paddingLeft: 4 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: FIXED_COLORS.translucentWhite,
+  },
+  extension: {
+    position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
+    left: -SCREEN_MARGIN,
+    right: -SCREEN_MARGIN,
+    height: OVERSCROLL_HEIGHT + HEADER_OVERLAP,
+    borderBottomLeftRadius: RADII.header,
+    borderBottomRightRadius: RADII.header,
+  },
+});

@@ -1,0 +1,4 @@
+import type { SessionState } from '@/store/sessionStore';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [SessionContext, useSession] = createRequiredContext<SessionState>('SessionContext');
