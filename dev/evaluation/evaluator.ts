@@ -1,0 +1,4 @@
+export interface Evaluator {
+  evaluate(request: unknown): Promise<object>;
+  close?(): Promise<void>;
+}

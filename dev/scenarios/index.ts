@@ -1,0 +1,4 @@
+import { BASE_SCENARIOS } from './base';
+import type { Scenario } from './scenario';
+
+export const SCENARIOS: Record<string, Scenario> = { ...BASE_SCENARIOS };

@@ -1,0 +1,39 @@
+import type { Page } from 'playwright-core';
+
+export interface NamedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+/** Presses the first visible control whose accessible name contains or matches `name`. */
+export async function pressControl(
+  page: Page,
+  name: string | RegExp,
+  role: 'button' | 'tab' | 'radio' | 'switch' | 'checkbox' = 'button',
+): Promise<void> {
+  await page.getByRole(role, { name }).first().click();
+}
+
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Opens the capture sheet and picks `files` from `source`. */
+export async function importFiles(
+  page: Page,
+  files: NamedFile[],
+  source: 'Files' | 'Photos' = 'Files',
+): Promise<void> {
+  await pressControl(page, 'Add a document');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressControl(page, new RegExp(`^${source}`));
+  await (
+    await fileChooser
+  ).setFiles(
+    files.map(({ name, bytes }) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(bytes),
+    })),
+  );
+}
