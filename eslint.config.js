@@ -50,7 +50,9 @@ function createLayerConfig([directory, { allowed, forbiddenLibraries }]) {
       allowTypeImports: true,
       message: 'Import a subpath, and no Node module.',
     },
-    ...(forbiddenLibraries ? [{ regex: forbiddenLibraries, message: 'Use a port.' }] : []),
+    ...(forbiddenLibraries
+      ? [{ regex: forbiddenLibraries, allowTypeImports: true, message: 'Use a port.' }]
+      : []),
   ];
   return {
     files: [`${directory}/**/*.{ts,tsx}`],

@@ -1,5 +1,8 @@
 import { CaptureSheets } from '@/components/Capture/CaptureSheets';
 import { ReminderEffects } from '@/components/Deadlines/ReminderEffects';
+import { LockGate } from '@/components/Lock/LockGate';
+import { LicenseEffects } from '@/components/Purchase/LicenseEffects';
+import { SyncEffects } from '@/components/Sync/SyncEffects';
 import { PortalHost } from '@/components/ui/Portal';
 import { ToastHost } from '@/components/ui/toasts';
 import { useQueryStore } from '@/context/ArchiveContext';
@@ -12,14 +15,18 @@ export function ArchiveRoot({ initialThemeMode }: { initialThemeMode: ThemeMode 
   const { data: themeMode = initialThemeMode } = useQueryStore(createAppearanceStore);
   return (
     <ThemeProvider mode={themeMode}>
-      <ThemedNavigationContainer>
-        <PortalHost>
-          <RootNavigator />
-          <CaptureSheets />
-          <ReminderEffects />
-        </PortalHost>
-      </ThemedNavigationContainer>
-      <ToastHost />
+      <LockGate>
+        <ThemedNavigationContainer>
+          <PortalHost>
+            <RootNavigator />
+            <CaptureSheets />
+            <ReminderEffects />
+            <LicenseEffects />
+            <SyncEffects />
+          </PortalHost>
+        </ThemedNavigationContainer>
+        <ToastHost />
+      </LockGate>
     </ThemeProvider>
   );
 }

@@ -1,9 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
+import Search from 'lucide-react-native/icons/search';
+import { DeadlinesScreen } from '@/components/Deadlines/DeadlinesScreen';
 import { HomeScreen } from '@/components/Home/HomeScreen';
 import { LibraryScreen } from '@/components/Library/LibraryScreen';
+import { SearchScreen } from '@/components/Search/SearchScreen';
 import { TabBar } from '@/components/ui/TabBar';
 import { useArchive } from '@/context/ArchiveContext';
 import { createCaptureStore } from '@/store/captureStore';
@@ -27,6 +31,8 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions(House)} />
       <Tab.Screen name="Library" component={LibraryScreen} options={createTabOptions(LibraryBig)} />
+      <Tab.Screen name="Deadlines" component={DeadlinesScreen} options={createTabOptions(CalendarDays)} />
+      <Tab.Screen name="Search" component={SearchScreen} options={createTabOptions(Search)} />
     </Tab.Navigator>
   );
 }

@@ -21,7 +21,7 @@ const INITIAL_INPUT: BinderInput = {
   leadDays: DEFAULT_LEAD_DAYS,
 };
 
-export function BinderEditorScreen() {
+export function BinderEditorScreen(_props: { binderId?: string; parentId?: string }) {
   const navigation = useNavigation();
   const { createBinder } = useQueryStore(createBinderStore);
   const [input, setInput] = useState(INITIAL_INPUT);

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet, View } from 'react-native';
+import { BackupHint } from '@/components/Backup/BackupHint';
+import { DraftBanner } from '@/components/Capture/DraftBanner';
 import { DeadlineStrip } from '@/components/Deadlines/DeadlineStrip';
+import { NotificationBanner } from '@/components/Deadlines/NotificationBanner';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { DocumentRow } from '@/components/ui/DocumentRow';
@@ -30,10 +33,26 @@ function HomeContent({ data }: { data: HomeData }) {
   return (
     <>
       <FigureTiles data={data} />
-      <Section title={`Next ${UPCOMING_DAY_COUNT} days`}>
+      <DraftBanner />
+      <NotificationBanner />
+      <Section
+        title={`Next ${UPCOMING_DAY_COUNT} days`}
+        action={{
+          label: 'See all',
+          accessibilityLabel: 'See all deadlines',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Deadlines' }),
+        }}
+      >
         <DeadlineStrip deadlines={data.deadlines} />
       </Section>
-      <Section title="Recent">
+      <Section
+        title="Recent"
+        action={{
+          label: 'See all',
+          accessibilityLabel: 'See all documents',
+          onPress: () => navigation.navigate('Binder', {}),
+        }}
+      >
         <ListCard>
           {data.recentDocuments.map((document) => (
             <DocumentRow
@@ -44,6 +63,7 @@ function HomeContent({ data }: { data: HomeData }) {
           ))}
         </ListCard>
       </Section>
+      <BackupHint />
     </>
   );
 }

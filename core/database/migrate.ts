@@ -7,6 +7,7 @@ import { EXPORT_SCHEMA } from './version1/exports';
 import { FILE_SCHEMA } from './version1/files';
 import { SEARCH_SCHEMA } from './version1/search';
 import { SETTINGS_SCHEMA } from './version1/settings';
+import { SYNC_SCHEMA } from './version1/sync';
 
 /** Entry `n` migrates `user_version` `n` to `n + 1`. A released entry is never edited. */
 const MIGRATIONS = [
@@ -18,6 +19,7 @@ const MIGRATIONS = [
     SEARCH_SCHEMA,
     EXPORT_SCHEMA,
     SETTINGS_SCHEMA,
+    SYNC_SCHEMA,
   ].join(''),
 ];
 

@@ -1,6 +1,20 @@
 import type { Services } from '@/core/ports/services';
 import type { DeviceInfo } from '@/core/ports/system';
+import { FakeBilling } from '@/test/FakeBilling';
+import { FakeSyncStore } from '../FakeSyncStore';
+import { FakeAuthenticator } from './FakeAuthenticator';
+import { FakeBackupPicker } from './FakeBackupPicker';
+import { FakeCalendar } from './FakeCalendar';
+import { FakeCamera } from './FakeCamera';
+import { FakeDirectoryPicker } from './FakeDirectoryPicker';
+import { FakeDocumentScanner } from './FakeDocumentScanner';
+import { FakeHttpClient } from './FakeHttpClient';
+import { FakeIncomingShares } from './FakeIncomingShares';
 import { FakeNotificationScheduler } from './FakeNotificationScheduler';
+import { FakePdfViewer } from './FakePdfViewer';
+import { FakeScreenPrivacy } from './FakeScreenPrivacy';
+import { FakeSpeechRecognizer } from './FakeSpeechRecognizer';
+import { FakeSyncKeychain } from './FakeSyncKeychain';
 import {
   FakeAppLifecycle,
   FakeClock,
@@ -29,14 +43,28 @@ export function createFakeServices<Runtime extends RuntimeServices>(runtime: Run
   return {
     ...runtime,
     appLifecycle: new FakeAppLifecycle(),
+    authenticator: new FakeAuthenticator(),
+    backupPicker: new FakeBackupPicker(runtime),
+    billing: new FakeBilling(),
+    calendar: new FakeCalendar(),
+    camera: new FakeCamera(runtime),
     clock,
     deviceInfo,
+    directoryPicker: new FakeDirectoryPicker(runtime.fileSystem),
+    documentScanner: new FakeDocumentScanner(runtime),
     filePicker: new FakeFilePicker(),
     haptics: { playImpact() {}, playSelection() {}, playSuccess() {} },
+    httpClient: new FakeHttpClient(),
+    incomingShares: new FakeIncomingShares(runtime),
     network: new FakeNetwork(),
     notificationScheduler: new FakeNotificationScheduler(clock),
+    pdfViewer: new FakePdfViewer(runtime),
+    screenPrivacy: new FakeScreenPrivacy(),
     secureStorage: new FakeSecureStorage(),
     shareSheet: new FakeShareSheet(runtime.fileSystem),
+    speechRecognizer: new FakeSpeechRecognizer(),
+    syncKeychain: new FakeSyncKeychain(),
+    syncStore: new FakeSyncStore(),
     systemSettings: new FakeSystemSettings(),
   };
 }

@@ -1,0 +1,3 @@
+export function BinderScreen(_props: { binderId?: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CameraScreen(_props: { draftId?: string }) {
+  return null;
+}

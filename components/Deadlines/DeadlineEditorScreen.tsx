@@ -1,0 +1,3 @@
+export function DeadlineEditorScreen(_props: { documentId: string; deadlineId?: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeadlinesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DocumentEditorScreen(_props: { documentId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DocumentTextScreen(_props: { documentId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PageViewerScreen(_props: { documentId: string; pageIndex: number }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportScreen(_props: { binderId?: string; documentIds?: string[] }) {
+  return null;
+}

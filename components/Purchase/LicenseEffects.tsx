@@ -1,0 +1,3 @@
+export function LicenseEffects() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DraftPagesScreen(_props: { draftId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SenderRulesScreen() {
+  return null;
+}

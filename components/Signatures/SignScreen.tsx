@@ -1,0 +1,3 @@
+export function SignScreen(_props: { documentId: string }) {
+  return null;
+}

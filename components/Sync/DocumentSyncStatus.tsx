@@ -1,0 +1,3 @@
+export function DocumentSyncStatus(_props: { documentId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SyncEffects() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { RuntimeServices } from './createFakeServices';
+
+export class FakeCamera {
+  constructor(readonly runtime: RuntimeServices) {}
+}

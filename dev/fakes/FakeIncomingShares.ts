@@ -1,0 +1,5 @@
+import type { RuntimeServices } from './createFakeServices';
+
+export class FakeIncomingShares {
+  constructor(readonly runtime: RuntimeServices) {}
+}

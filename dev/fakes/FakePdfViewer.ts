@@ -1,0 +1,5 @@
+import type { RuntimeServices } from './createFakeServices';
+
+export class FakePdfViewer {
+  constructor(readonly runtime: RuntimeServices) {}
+}

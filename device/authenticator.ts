@@ -1,0 +1,5 @@
+import type { Authenticator } from '@/core/ports/authenticator';
+
+export function createAuthenticator(): Authenticator {
+  return {};
+}

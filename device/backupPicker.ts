@@ -1,0 +1,5 @@
+import type { BackupPicker } from '@/core/ports/backupPicker';
+
+export function createBackupPicker(): BackupPicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Billing } from '@/core/ports/billing';
+
+export function createBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Calendar } from '@/core/ports/calendar';
+
+export function createCalendar(): Calendar {
+  return {};
+}

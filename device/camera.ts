@@ -1,0 +1,5 @@
+import type { Camera } from '@/core/ports/camera';
+
+export function createCamera(): Camera {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentScanner } from '@/core/ports/documentScanner';
+
+export function createDocumentScanner(): DocumentScanner {
+  return {};
+}

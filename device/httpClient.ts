@@ -1,0 +1,5 @@
+import type { HttpClient } from '@/core/ports/httpClient';
+
+export function createHttpClient(): HttpClient {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { IncomingShares } from '@/core/ports/incomingShares';
+
+export function createIncomingShares(): IncomingShares {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PdfViewer } from '@/core/ports/pdfViewer';
+
+export function createPdfViewer(): PdfViewer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from '@/core/ports/screenPrivacy';
+
+export function createScreenPrivacy(): ScreenPrivacy {
+  return {};
+}

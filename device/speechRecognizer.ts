@@ -1,0 +1,5 @@
+import type { SpeechRecognizer } from '@/core/ports/speechRecognizer';
+
+export function createSpeechRecognizer(): SpeechRecognizer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SyncKeychain } from '@/core/ports/syncKeychain';
+
+export function createSyncKeychain(): SyncKeychain {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SyncStore } from '@/core/ports/syncStore';
+
+export function createSyncStore(): SyncStore {
+  return {};
+}

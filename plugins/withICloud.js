@@ -1,0 +1,3 @@
+module.exports = function withICloud(config) {
+  return config;
+};
