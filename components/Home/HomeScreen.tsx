@@ -8,6 +8,7 @@ import { NotificationBanner } from '@/components/Deadlines/NotificationBanner';
 import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { DocumentRow } from '@/components/ui/DocumentRow';
+import { FadeInView } from '@/components/ui/FadeInView';
 import { HeaderButton } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -35,34 +36,39 @@ function HomeContent({ data }: { data: HomeData }) {
       <FigureTiles data={data} />
       <DraftBanner />
       <NotificationBanner />
-      <Section
-        title={`Next ${UPCOMING_DAY_COUNT} days`}
-        action={{
-          label: 'See all',
-          accessibilityLabel: 'See all deadlines',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Deadlines' }),
-        }}
-      >
-        <DeadlineStrip deadlines={data.deadlines} />
-      </Section>
-      <Section
-        title="Recent"
-        action={{
-          label: 'See all',
-          accessibilityLabel: 'See all documents',
-          onPress: () => navigation.navigate('Binder', {}),
-        }}
-      >
-        <ListCard>
-          {data.recentDocuments.map((document) => (
-            <DocumentRow
-              key={document.id}
-              document={document}
-              onPress={() => navigation.navigate('Document', { documentId: document.id })}
-            />
-          ))}
-        </ListCard>
-      </Section>
+      <FadeInView order={1}>
+        <Section
+          title={`Next ${UPCOMING_DAY_COUNT} days`}
+          action={{
+            label: 'See all',
+            accessibilityLabel: 'See all deadlines',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Deadlines' }),
+          }}
+        >
+          <DeadlineStrip deadlines={data.deadlines} />
+        </Section>
+      </FadeInView>
+      <FadeInView order={2}>
+        {' '}
+        <Section
+          title="Recent"
+          action={{
+            label: 'See all',
+            accessibilityLabel: 'See all documents',
+            onPress: () => navigation.navigate('Binder', {}),
+          }}
+        >
+          <ListCard>
+            {data.recentDocuments.map((document) => (
+              <DocumentRow
+                key={document.id}
+                document={document}
+                onPress={() => navigation.navigate('Document', { documentId: document.id })}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      </FadeInView>
       <BackupHint />
     </>
   );

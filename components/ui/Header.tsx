@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
@@ -53,6 +55,10 @@ export function HeaderButton({
   );
 }
 
+function DarkStatusBar() {
+  return useIsFocused() && <StatusBar style="dark" />;
+}
+
 export interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -65,6 +71,7 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps) {
   const color = useHeaderForeground();
   return (
     <HeaderGradient style={[styles.header, { paddingTop: insets.top + 10 }]}>
+      {color !== FIXED_COLORS.white && <DarkStatusBar />}
       {leading}
       <View style={[styles.text, !leading && styles.indented]}>
         <AppText
