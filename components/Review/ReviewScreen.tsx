@@ -11,7 +11,6 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { CloseButton, Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showErrorToast } from '@/components/ui/toasts';
-import { useAction } from '@/components/ui/useAction';
 import { useQueryStore } from '@/context/ArchiveContext';
 import { useFormatters } from '@/context/FormattersContext';
 import { useServices } from '@/context/ServicesContext';
@@ -21,6 +20,7 @@ import type { LocalDateTime } from '@/models/calendarDate';
 import { createReviewStore, type ReviewData } from '@/store/reviewStore';
 import { PageSummary } from './PageSummary';
 import { ReviewField } from './ReviewField';
+import { useSaveAction } from './useSaveAction';
 
 function getSubtitle({ draft, proposal }: ReviewData): string {
   const uncertainCount = listUncertainFields(proposal, draft.corrections).length;
@@ -87,7 +87,7 @@ export function ReviewScreen({ draftId }: { draftId: string }) {
   const { haptics } = useServices();
   const store = useQueryStore(createReviewStore, draftId);
   const { data } = store;
-  const save = useAction(async () => {
+  const save = useSaveAction(async () => {
     await store.save();
     haptics.playSuccess();
     navigation.dispatch(StackActions.replace('Document', { documentId: draftId }));
