@@ -2,6 +2,9 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    // Metro uses this package's source; its CommonJS build has no worklet closures.
+    '^react-native-draggable-flatlist$':
+      '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
     // The package's react-native export is an .mjs file, which Jest does not transform.
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
