@@ -1,6 +1,7 @@
 import QuickCrypto from 'react-native-quick-crypto';
 import { createTemporaryUri } from '@/core/files/fileChunks';
 import type { Services } from '@/core/ports/services';
+import { ElapsedClock } from '@/modules/elapsed-clock';
 import { createAuthenticator } from './authenticator';
 import { createBackupPicker } from './backupPicker';
 import { createBilling } from './billing';
@@ -37,7 +38,7 @@ export function createDeviceServices(): Services {
     billing: createBilling(),
     calendar: createCalendar(),
     camera: createCamera(),
-    clock: { getNow: () => new Date() },
+    clock: { getNow: () => new Date(), getElapsedMs: () => ElapsedClock.getElapsedMs() },
     crypto,
     databaseDriver,
     deviceInfo: getDeviceInfo(),

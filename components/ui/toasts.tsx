@@ -1,8 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { use, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { IsLockedContext } from '@/context/IsLockedContext';
 import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 import { getUserMessage } from '@/core/errors';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '@/styles/metrics';
@@ -20,7 +22,6 @@ interface ToastAction {
 function showMessage(type: 'success' | 'error', message: string, action?: ToastAction): void {
   const visibilityTime = type === 'error' || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
   Toast.show({ type, text1: message, props: { action }, visibilityTime });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showSuccessToast(message: string, action?: ToastAction): void {
@@ -40,6 +41,10 @@ function ToastCard({
 }: ToastConfigParams<{ action?: ToastAction }>) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLocked = use(IsLockedContext);
+  useEffect(() => {
+    if (isVisible && text1 && !isLocked) AccessibilityInfo.announceForAccessibility(text1);
+  }, [isVisible, text1, isLocked]);
   if (!isVisible) return null;
   return (
     <View style={styles.toast}>

@@ -4,6 +4,8 @@ export type Unsubscribe = () => void;
 
 export interface Clock {
   getNow(): Date;
+  /** Monotonic from an arbitrary origin. It includes device sleep and ignores changes of the date. */
+  getElapsedMs(): number;
 }
 
 export interface DeviceInfo {

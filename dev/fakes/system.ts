@@ -28,12 +28,19 @@ export class FakeEventSource<Event> {
 /** Follows the system time until `setNow` fixes it. */
 export class FakeClock implements Clock {
   private fixedTime: number | null = null;
+  private rewoundMs = 0;
 
   getNow(): Date {
     return new Date(this.fixedTime ?? Date.now());
   }
 
+  getElapsedMs(): number {
+    return this.getNow().getTime() + this.rewoundMs;
+  }
+
+  /** A later time simulates time passing; an earlier one, a clock that was set back. */
   setNow(now: Date): void {
+    this.rewoundMs += Math.max(0, this.getNow().getTime() - now.getTime());
     this.fixedTime = now.getTime();
   }
 }
