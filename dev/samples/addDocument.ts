@@ -9,7 +9,7 @@ import type { PickedFile } from '@/core/ports/filePicker';
 import type { Services } from '@/core/ports/services';
 
 export async function createPickedFile(
-  services: Services,
+  services: Pick<Services, 'crypto' | 'fileSystem'>,
   bytes: Uint8Array,
   name = 'letter.pdf',
 ): Promise<PickedFile> {
