@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import type { NotificationScheduler } from '@/core/ports/notificationScheduler';
+import type { PermissionStatus } from '@/core/ports/system';
 
 const CHANNEL_ID = 'deadlines';
 
@@ -9,6 +10,25 @@ async function createChannel(): Promise<void> {
     name: 'Deadlines',
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+/** Android 13 and later report `denied` before the first prompt, so `canAskAgain` tells the two states apart. */
+async function getPermission(): Promise<PermissionStatus> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+function subscribeToTaps(listener: (documentId: string | null) => void) {
+  function handleResponse({ notification }: Notifications.NotificationResponse) {
+    Notifications.clearLastNotificationResponse();
+    const documentId = notification.request.content.data?.documentId;
+    listener(typeof documentId === 'string' ? documentId : null);
+  }
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  const lastResponse = Notifications.getLastNotificationResponse();
+  if (lastResponse) handleResponse(lastResponse);
+  return () => subscription.remove();
 }
 
 export function createNotificationScheduler(): NotificationScheduler {
@@ -21,7 +41,8 @@ export function createNotificationScheduler(): NotificationScheduler {
     }),
   });
   return {
-    getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+    getPermission,
+    subscribeToTaps,
     async requestPermission() {
       await createChannel();
       return (await Notifications.requestPermissionsAsync()).status;
@@ -32,7 +53,7 @@ export function createNotificationScheduler(): NotificationScheduler {
       await createChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true, data: { documentId } },
+        content: { title, body, sound: true, data: documentId === null ? {} : { documentId } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: fireAt,
@@ -41,6 +62,9 @@ export function createNotificationScheduler(): NotificationScheduler {
       });
     },
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    getDeliveredIds: async () =>
+      (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier),
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
     async clearAll() {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/core/database/Database';
-import type { DeadlineSummary } from '@/models/deadline';
+import { getAmountDue, type DeadlineSummary } from '@/models/deadline';
 import type { Money } from '@/models/money';
 
 const CURRENCY_SAMPLE_SIZE = 100;
@@ -21,7 +21,7 @@ export async function getMainCurrency(executor: SqlExecutor): Promise<string | n
 
 /** Sums the documents that have a "due" deadline in `openDeadlines`, each once. Credits are not subtracted. */
 export function sumAmountToPay(openDeadlines: DeadlineSummary[], currency: string): AmountToPay {
-  const payable = openDeadlines.filter(({ kind, amountMinor }) => kind === 'due' && (amountMinor ?? 0) > 0);
+  const payable = openDeadlines.filter((deadline) => getAmountDue(deadline) !== null);
   const onePerDocument = [...new Map(payable.map((deadline) => [deadline.documentId, deadline])).values()];
   const amountMinor = onePerDocument
     .filter((deadline) => deadline.currency === currency)

@@ -1,12 +1,14 @@
 import type { SqlExecutor } from '@/core/database/Database';
+import { LEAD_DATE_EXPRESSION } from '@/core/database/version1/deadlines';
 import type { SqlValue } from '@/core/ports/databaseDriver';
-import type { CalendarDate } from '@/models/calendarDate';
+import { addCalendarDays, type CalendarDate } from '@/models/calendarDate';
 import type { DeadlineSummary } from '@/models/deadline';
 
 async function queryDeadlines(
   executor: SqlExecutor,
   condition: string,
   parameters: SqlValue[],
+  ordering = 'at',
 ): Promise<DeadlineSummary[]> {
   const rows = await executor.query<DeadlineSummary>(
     `SELECT deadlines.*, documents.title AS documentTitle, amountMinor, currency, binderId,
@@ -14,7 +16,7 @@ async function queryDeadlines(
      FROM deadlines
        CROSS JOIN documents ON documents.id = deadlines.documentId
        CROSS JOIN binders ON binders.id = documents.binderId
-     WHERE ${condition} ORDER BY at`,
+     WHERE ${condition} ORDER BY ${ordering}`,
     parameters,
   );
   return rows.map((row) => ({
@@ -26,6 +28,14 @@ async function queryDeadlines(
   }));
 }
 
+function getLastMinute(date: CalendarDate): string {
+  return `${date}T23:59`;
+}
+
+export async function getDeadline(executor: SqlExecutor, id: string): Promise<DeadlineSummary | null> {
+  return (await queryDeadlines(executor, 'deadlines.id = ?', [id]))[0] ?? null;
+}
+
 export function listDocumentDeadlines(executor: SqlExecutor, documentId: string): Promise<DeadlineSummary[]> {
   return queryDeadlines(executor, 'documentId = ?', [documentId]);
 }
@@ -35,12 +45,58 @@ export function listOpenDeadlinesUntil(
   executor: SqlExecutor,
   lastDate: CalendarDate,
 ): Promise<DeadlineSummary[]> {
-  return queryDeadlines(executor, 'done = 0 AND at <= ?', [`${lastDate}T23:59`]);
+  return queryDeadlines(executor, 'done = 0 AND at <= ?', [getLastMinute(lastDate)]);
 }
 
-export function listNotifyingDeadlinesFrom(
+export function listOpenDeadlinesAfter(
   executor: SqlExecutor,
-  firstDate: CalendarDate,
+  date: CalendarDate,
+  limit: number,
 ): Promise<DeadlineSummary[]> {
-  return queryDeadlines(executor, 'done = 0 AND notify AND at >= ?', [firstDate]);
+  return queryDeadlines(executor, 'done = 0 AND at > ?', [getLastMinute(date), limit], 'at LIMIT ?');
+}
+
+/** Returns the latest first. */
+export function listOverdueDeadlines(
+  executor: SqlExecutor,
+  today: CalendarDate,
+  limit: number,
+): Promise<DeadlineSummary[]> {
+  return queryDeadlines(executor, 'done = 0 AND at < ?', [today, limit], 'at DESC LIMIT ?');
+}
+
+/** Includes done deadlines. Naming both values of `done` lets SQLite use the (done, at) index. */
+export function listDeadlinesOn(executor: SqlExecutor, date: CalendarDate): Promise<DeadlineSummary[]> {
+  return queryDeadlines(
+    executor,
+    'done IN (0, 1) AND at BETWEEN ? AND ?',
+    [date, getLastMinute(date)],
+    'at, deadlines.rowid',
+  );
+}
+
+/**
+ * Returns a superset of the deadlines that own the next `reminderCount` reminders, from two index scans.
+ * Rows of today and tomorrow do not count towards the limit, because their reminders may have passed.
+ */
+export function listReminderCandidates(
+  executor: SqlExecutor,
+  today: CalendarDate,
+  reminderCount: number,
+): Promise<DeadlineSummary[]> {
+  const endOfTomorrow = getLastMinute(addCalendarDays(today, 1));
+  const sortKeys = ['at', LEAD_DATE_EXPRESSION];
+  const selections = sortKeys.map(
+    (sortKey) =>
+      `SELECT id FROM deadlines WHERE done = 0 AND notify = 1 AND ${sortKey} BETWEEN ? AND ?
+       UNION SELECT id FROM (
+         SELECT id FROM deadlines WHERE done = 0 AND notify = 1 AND ${sortKey} > ? ORDER BY ${sortKey} LIMIT ?
+       )`,
+  );
+  return queryDeadlines(
+    executor,
+    `deadlines.id IN (${selections.join(' UNION ')})`,
+    sortKeys.flatMap(() => [today, endOfTomorrow, endOfTomorrow, reminderCount]),
+    'at, deadlines.id',
+  );
 }

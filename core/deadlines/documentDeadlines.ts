@@ -28,3 +28,17 @@ export async function insertDocumentDeadline(
   };
   await insertRow(transaction, 'deadlines', deadline);
 }
+
+/** Renames the deadlines that still have the document's previous title. */
+export async function renameDocumentDeadlines(
+  transaction: Transaction,
+  documentId: string,
+  { previousTitle, title }: { previousTitle: string; title: string },
+): Promise<void> {
+  if (title === previousTitle) return;
+  await transaction.query('UPDATE deadlines SET title = ? WHERE documentId = ? AND title = ?', [
+    title,
+    documentId,
+    previousTitle,
+  ]);
+}

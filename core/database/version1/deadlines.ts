@@ -1,3 +1,6 @@
+/** The date of the first reminder. A query must repeat this text to use the index. */
+export const LEAD_DATE_EXPRESSION = "date(at, -leadDays || ' days')";
+
 export const DEADLINE_SCHEMA = `
 CREATE TABLE deadlines (
   id TEXT PRIMARY KEY,
@@ -15,4 +18,7 @@ CREATE TABLE deadlines (
 );
 CREATE INDEX deadlines_by_document ON deadlines (documentId);
 CREATE INDEX deadlines_by_state ON deadlines (done, at);
+CREATE INDEX deadlines_by_lead_date ON deadlines (done, ${LEAD_DATE_EXPRESSION});
+CREATE INDEX deadlines_by_direct_debit ON deadlines (done, isDirectDebit, at) WHERE isDirectDebit = 1;
+CREATE INDEX deadlines_by_notification ON deadlines (notificationId) WHERE notificationId IS NOT NULL;
 `;
