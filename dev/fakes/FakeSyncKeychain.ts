@@ -1,1 +1,4 @@
-export class FakeSyncKeychain {}
+import { FakeSecureStorage } from './system';
+
+/** Phones that share an instance have iCloud Keychain turned on. */
+export class FakeSyncKeychain extends FakeSecureStorage {}
