@@ -11,7 +11,7 @@ import type { DeadlineSummary } from '@/models/deadline';
 import { getMoney } from '@/models/money';
 import { SCREEN_MARGIN } from '@/styles/metrics';
 import { CountdownBadge } from './CountdownBadge';
-import { DEADLINE_DATE_PREFIXES } from './deadlineLabels';
+import { getDeadlinePrefix } from './deadlineLabels';
 
 function DeadlineCard({ deadline }: { deadline: DeadlineSummary }) {
   const navigation = useNavigation();
@@ -31,7 +31,7 @@ function DeadlineCard({ deadline }: { deadline: DeadlineSummary }) {
           {deadline.title}
         </AppText>
         <AppText variant="secondary" color="secondaryText">
-          {DEADLINE_DATE_PREFIXES[deadline.kind]} {formatDate(deadline.at, 'weekdayDayMonth')}
+          {getDeadlinePrefix(deadline)} {formatDate(deadline.at, 'weekdayDayMonth')}
         </AppText>
         {money && (
           <AppText variant="figure" style={styles.amount}>

@@ -1,9 +1,41 @@
-import type { DeadlineKind } from '@/models/deadline';
+import type { CalendarDate, LocalDateTime } from '@/models/calendarDate';
+import { getYear } from '@/models/calendarMonth';
+import type { DeadlineKind, DeadlineSummary } from '@/models/deadline';
+import type { Formatters } from '@/models/formatters';
 
-/** Precedes a date: "Due Wed 13 Jan". */
-export const DEADLINE_DATE_PREFIXES: Record<DeadlineKind, string> = {
+/** No time zone changes its offset on this day. */
+const REFERENCE_DATE = '2023-01-10';
+
+export const DEADLINE_KIND_LABELS: Record<DeadlineKind, string> = {
+  due: 'Due',
+  expiry: 'Expiry',
+  renewal: 'Renewal',
+  custom: 'Custom',
+};
+
+const DEADLINE_PREFIXES: Record<DeadlineKind, string> = {
   due: 'Due',
   expiry: 'Expires',
   renewal: 'Renewal',
-  custom: 'On',
+  custom: 'Reminder',
 };
+
+/** Stands alone or precedes a date: "Due Wed 13 Jan". */
+export function getDeadlinePrefix({ kind, isDirectDebit }: DeadlineSummary): string {
+  return isDirectDebit ? 'Direct debit' : DEADLINE_PREFIXES[kind];
+}
+
+/** Shows the year only if it is not the current one. */
+export function formatDeadlineDate(
+  value: CalendarDate | LocalDateTime,
+  today: CalendarDate,
+  style: 'dayMonth' | 'weekdayDayMonth',
+  { formatDate }: Formatters,
+): string {
+  return formatDate(value, getYear(value) === getYear(today) ? style : 'medium');
+}
+
+/** `time` is `HH:mm`. */
+export function formatTimeOfDay(time: string, { formatDate }: Formatters): string {
+  return formatDate(`${REFERENCE_DATE}T${time}`, 'time');
+}

@@ -1,13 +1,21 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { View } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
+import { useFormatters } from '@/context/FormattersContext';
 import { useServices } from '@/context/ServicesContext';
-import { createThemedStyles, useTheme } from '@/context/ThemeContext';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { useToday } from '@/context/TodayContext';
 import { toCalendarDate, toLocalDate, type CalendarDate } from '@/models/calendarDate';
+import { addCalendarMonths, getCalendarMonth, getDateInMonth, getDayOfMonth } from '@/models/calendarMonth';
 import { MIN_TOUCH_SIZE, RADII } from '@/styles/metrics';
-import { TEXT_STYLES } from '@/styles/typography';
+import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { MonthPicker } from './MonthPicker';
+import { PeriodHeader } from './PeriodHeader';
+import { WeekdayRow } from './WeekdayRow';
+
+const MAX_WEEK_COUNT = 6;
 
 interface DateSheetProps {
   title: string;
@@ -18,54 +26,79 @@ interface DateSheetProps {
   onClose(): void;
 }
 
-export function DateSheet({ title, value, onSelect, onClear, onClose }: DateSheetProps) {
+function Day({ date, isSelected }: { date: CalendarDate; isSelected: boolean }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const isToday = date === useToday();
+  return (
+    <View style={[styles.day, isToday && styles.today, isSelected && styles.selected]}>
+      <AppText variant="bodyMedium" color={isSelected ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.6}>
+        {getDayOfMonth(date)}
+      </AppText>
+    </View>
+  );
+}
+
+/** The library's header has fixed labels and knows few locales, so the library draws the days only. */
+export function DateSheet({ title, value, onSelect, onClear, onClose }: DateSheetProps) {
+  const { formatDate } = useFormatters();
   const { firstWeekday } = useServices().deviceInfo;
+  const today = useToday();
+  const [month, setMonth] = useState(getCalendarMonth(value ?? today));
+  const [isChoosingMonth, setIsChoosingMonth] = useState(false);
+
+  function renderDay({ number }: { number: number }) {
+    const date = getDateInMonth(month, number);
+    return <Day date={date} isSelected={date === value} />;
+  }
+
   return (
     <BottomSheet title={title} onClose={onClose}>
-      <DateTimePicker
-        mode="single"
-        date={value === null ? undefined : toLocalDate(value)}
-        firstDayOfWeek={firstWeekday}
-        weekdaysFormat="short"
-        styles={styles}
-        components={{
-          IconPrev: <ChevronLeft size={20} color={colors.accent} />,
-          IconNext: <ChevronRight size={20} color={colors.accent} />,
-        }}
-        onChange={({ date }) => onSelect(toCalendarDate(new Date(Number(date))))}
-      />
+      {isChoosingMonth ? (
+        <MonthPicker
+          value={month}
+          onSelect={(selectedMonth) => {
+            setMonth(selectedMonth);
+            setIsChoosingMonth(false);
+          }}
+        />
+      ) : (
+        <View>
+          <PeriodHeader
+            title={formatDate(getDateInMonth(month), 'monthYear')}
+            periodName="month"
+            onStep={(step) => setMonth(addCalendarMonths(month, step))}
+            titleAction={{ label: 'choose month and year', onPress: () => setIsChoosingMonth(true) }}
+          />
+          <WeekdayRow />
+          <DateTimePicker
+            key={month}
+            mode="single"
+            // Selects the visible month only; `Day` marks the value.
+            date={toLocalDate(getDateInMonth(month, 15))}
+            firstDayOfWeek={firstWeekday}
+            hideHeader
+            hideWeekdays
+            weekdaysHeight={0}
+            containerHeight={MAX_WEEK_COUNT * MIN_TOUCH_SIZE}
+            components={{ Day: renderDay }}
+            onChange={({ date }) => onSelect(toCalendarDate(new Date(Number(date))))}
+          />
+        </View>
+      )}
       {onClear && <Button label="No date" variant="secondary" onPress={onClear} />}
     </BottomSheet>
   );
 }
 
-const useStyles = createThemedStyles((colors) => {
-  const label = { ...TEXT_STYLES.bodyMedium, color: colors.text };
-  const selectorLabel = { ...TEXT_STYLES.button, color: colors.text };
-  const selected = { borderRadius: RADII.iconBox, backgroundColor: colors.accent };
-  const button = {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
+const useStyles = createThemedStyles((colors) => ({
+  day: {
+    flex: 1,
+    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-  } as const;
-  return {
-    day_label: label,
-    month_label: label,
-    year_label: label,
-    weekday_label: { ...TEXT_STYLES.labelStrong, color: colors.secondaryText },
-    month_selector_label: selectorLabel,
-    year_selector_label: selectorLabel,
-    today: { borderRadius: RADII.iconBox, borderWidth: 1.5, borderColor: colors.accent },
-    selected,
-    selected_month: selected,
-    selected_year: selected,
-    selected_label: { color: colors.onAccent },
-    selected_month_label: { color: colors.onAccent },
-    selected_year_label: { color: colors.onAccent },
-    button_prev: button,
-    button_next: button,
-  };
-});
+    margin: 1,
+    borderRadius: RADII.iconBox,
+  },
+  today: { borderWidth: 1.5, borderColor: colors.accent },
+  selected: { backgroundColor: colors.accent },
+}));
