@@ -8,7 +8,7 @@ test('starting again after a missing key opens an empty archive', async () => {
   await BASE_SCENARIOS['key-missing'](services);
   await renderApp(services);
 
-  await pressControl('Start again');
+  await pressControl(/^Start again/);
   await pressControl('Delete and start again');
 
   expect(await screen.findByText(/No documents yet/)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import type { Transaction } from '@/core/database/Database';
 import { mergeRecords } from './mergeRecords';
 import { createTombstone, type ArchiveRecord, type RecordKey } from './record';
-import { readRecord, writeRecord } from './recordRepository';
+import { listRecordKeys, readRecord, writeRecord } from './recordRepository';
 import { repairBinderTree } from './repairBinderTree';
 import { ensureBinder, RECOVERY_BINDER_ID, repairReference, withRepairedReference } from './repairs';
 
@@ -76,8 +76,13 @@ export async function applyRecord(transaction: Transaction, incoming: ArchiveRec
  * will delete only leaves its parent: pass the tombstone to `applyRecord` after the documents that moved out of it.
  */
 export async function applyBinders(transaction: Transaction, binders: ArchiveRecord[]): Promise<void> {
-  await transaction.execute('PRAGMA defer_foreign_keys = ON');
-  for (const binder of binders.filter(({ values }) => values)) await applyRecord(transaction, binder);
+  const liveBinders = binders.filter(({ values }) => values);
+  const existingIds = new Set((await listRecordKeys(transaction, 'binders')).map(({ id }) => id));
+  if (liveBinders.some(({ values }) => values?.parentId && !existingIds.has(String(values.parentId)))) {
+    // The parent comes later in this batch, or `repairBinderTree` deals with it.
+    await transaction.execute('PRAGMA defer_foreign_keys = ON');
+  }
+  for (const binder of liveBinders) await applyRecord(transaction, binder);
   for (const tombstone of binders.filter(({ values }) => !values)) {
     const merged = mergeRecords(await readRecord(transaction, tombstone), tombstone);
     if (!merged.values) await repairReference(transaction, tombstone, 'parentId', null);

@@ -66,7 +66,7 @@ export function listFilePaths({ children }: ArchiveRecord): string[] {
 }
 
 /** Equal rows give equal text, whatever the order of their properties. */
-export function toCanonicalRow({ table, id, clock, values, fieldClocks }: VersionedRow): string {
+function toCanonicalRow({ table, id, clock, values, fieldClocks }: VersionedRow): string {
   return JSON.stringify([
     table,
     id,

@@ -1,5 +1,6 @@
 import type { Archive } from '@/core/archive/Archive';
 import type { SqlExecutor } from '@/core/database/Database';
+import { DamagedAttachmentError } from '@/core/files/AttachmentStore';
 import { CHUNK_LENGTH } from '@/core/files/fileChunks';
 import { listFilePaths, type ArchiveRecord, type RecordFile } from './record';
 
@@ -33,4 +34,16 @@ export async function listMissingFilePaths(
     if (!writtenPaths.has(path) && !(await isFileReferenced(executor, path))) missingPaths.push(path);
   }
   return missingPaths;
+}
+
+/** Decrypts the whole attachment, one chunk at a time, to find out whether it is intact. */
+export async function isFileReadable({ attachments }: Archive, path: string): Promise<boolean> {
+  const chunks = attachments.readChunks(path);
+  try {
+    while (!(await chunks.next()).done);
+    return true;
+  } catch (error) {
+    if (error instanceof DamagedAttachmentError) return false;
+    throw error;
+  }
 }

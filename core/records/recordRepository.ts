@@ -1,4 +1,5 @@
 import type { SqlExecutor, Transaction } from '@/core/database/Database';
+import { insertRow, updateRow } from '@/core/database/rows';
 import { raiseClock } from './logicalClock';
 import {
   CHILD_TABLES,
@@ -6,7 +7,6 @@ import {
   getColumns,
   getMaxClock,
   toCanonicalRecord,
-  toCanonicalRow,
   type ArchiveRecord,
   type RecordKey,
   type RecordTable,
@@ -59,23 +59,24 @@ export async function readRecord(transaction: Transaction, key: RecordKey): Prom
   return { ...toVersionedRow(rootVersion, values), table: key.table, children };
 }
 
-/** `insertOnlyValues` are the required columns that are not replicated. */
+/** `localValues` are the required columns that are not replicated. */
 async function writeRow(
   transaction: Transaction,
   { table, id, values }: VersionedRow,
-  insertOnlyValues: RowValues,
-) {
+  previous: VersionedRow | null | undefined,
+  localValues: RowValues,
+): Promise<void> {
+  const previousValues = previous?.values;
   if (!values) {
-    await transaction.query(`DELETE FROM ${table} WHERE id = ?`, [id]);
+    if (previousValues) await transaction.query(`DELETE FROM ${table} WHERE id = ?`, [id]);
     return;
   }
-  const columns = getColumns(table);
-  const insertedColumns = ['id', ...columns, ...Object.keys(insertOnlyValues)];
-  await transaction.query(
-    `INSERT INTO ${table} ("${insertedColumns.join('", "')}") VALUES (${insertedColumns.map(() => '?').join(', ')})
-     ON CONFLICT (id) DO UPDATE SET ${columns.map((column) => `"${column}" = excluded."${column}"`).join(', ')}`,
-    [id, ...columns.map((column) => values[column] ?? null), ...Object.values(insertOnlyValues)],
-  );
+  const changes = getColumns(table)
+    .filter((column) => values[column] !== previousValues?.[column])
+    .map((column) => [column, values[column]]);
+  if (!previousValues)
+    await insertRow(transaction, table, { id, ...Object.fromEntries(changes), ...localValues });
+  else if (changes.length > 0) await updateRow(transaction, table, id, Object.fromEntries(changes));
 }
 
 /** Replaces `previous`, the result of `readRecord`, with `record`, and marks it pending if the two differ. */
@@ -86,11 +87,10 @@ export async function writeRecord(
 ): Promise<void> {
   if (previous && toCanonicalRecord(previous) === toCanonicalRecord(record)) return;
   await raiseClock(transaction, getMaxClock(record));
-  await writeRow(transaction, record, record.table === 'documents' ? { syncState: 'local' } : {});
-  const previousChildren = new Set(previous?.children.map(toCanonicalRow));
+  await writeRow(transaction, record, previous, record.table === 'documents' ? { syncState: 'local' } : {});
+  const previousChildren = new Map(previous?.children.map((child) => [child.id, child]));
   for (const child of record.children) {
-    if (!previousChildren.has(toCanonicalRow(child)))
-      await writeRow(transaction, child, { documentId: record.id });
+    await writeRow(transaction, child, previousChildren.get(child.id), { documentId: record.id });
   }
   // The triggers recorded these writes as local edits.
   await transaction.query('DELETE FROM row_versions WHERE recordId = ?', [record.id]);

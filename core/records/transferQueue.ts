@@ -1,5 +1,5 @@
 import type { Archive } from '@/core/archive/Archive';
-import { createTaskQueue, type TaskQueue } from '@/core/async';
+import { createTaskQueue, yieldToEventLoop, type TaskQueue } from '@/core/async';
 
 export interface TransferOptions {
   signal?: AbortSignal;
@@ -45,4 +45,14 @@ export function runForegroundTransfer<Result>(
 ): Promise<Result> {
   cancelBackgroundTransfers(archive);
   return getQueue(archive).enqueue(transfer);
+}
+
+const STEPS_PER_YIELD = 20;
+
+/** Returns a function to await after each short step. It yields on every few calls, as a timer costs a frame. */
+export function createYielder(): () => Promise<void> {
+  let stepCount = 0;
+  return async () => {
+    if (++stepCount % STEPS_PER_YIELD === 0) await yieldToEventLoop();
+  };
 }

@@ -67,6 +67,14 @@ export async function listDeletableBlobIds(executor: SqlExecutor): Promise<strin
   return rows.map(({ id }) => id);
 }
 
+/** Drops superseded references to chunks that another record still uses. That record's reference remains. */
+export async function forgetSharedChunks(executor: SqlExecutor): Promise<void> {
+  await executor.query(
+    `DELETE FROM sync_blobs WHERE NOT isCurrent
+       AND EXISTS (SELECT 1 FROM sync_blobs reference WHERE reference.id = sync_blobs.id AND reference.isCurrent)`,
+  );
+}
+
 export async function listJournalBlobIds(executor: SqlExecutor): Promise<string[]> {
   return (await executor.query<{ id: string }>('SELECT DISTINCT id FROM sync_blobs')).map(({ id }) => id);
 }

@@ -4,7 +4,7 @@ import type { RecordFile, RecordKey } from '@/core/records/record';
 import { listRecordFiles } from '@/core/records/recordFiles';
 import { readRecord } from '@/core/records/recordRepository';
 import { encodeEnvelope } from '@/core/records/recordSchema';
-import { commitRevision, listDeletableBlobIds, registerRevision } from './blobJournal';
+import { commitRevision, forgetSharedChunks, listDeletableBlobIds, registerRevision } from './blobJournal';
 import { reportProgress, toRevision, type SyncRun } from './syncRun';
 
 interface PendingRecord extends RecordKey {
@@ -90,4 +90,5 @@ export async function deleteSupersededBlobs({
     await services.syncStore.delete(blobId);
     await database.query('DELETE FROM sync_blobs WHERE id = ?', [blobId]);
   }
+  await forgetSharedChunks(database);
 }
