@@ -2,8 +2,14 @@ import { createInterface } from 'node:readline';
 import { getUserMessage } from '@/core/errors';
 import { createExtractionEvaluator } from './extraction';
 import type { Evaluator } from './evaluator';
+import { createQueryEvaluator } from './query';
+import { createSearchEvaluator } from './search';
 
-const EVALUATORS: Record<string, () => Evaluator> = { extraction: createExtractionEvaluator };
+const EVALUATORS: Record<string, () => Evaluator> = {
+  extraction: createExtractionEvaluator,
+  query: createQueryEvaluator,
+  search: createSearchEvaluator,
+};
 
 /** Reads one JSON request per line from standard input and prints one JSON response per line. */
 async function evaluateRequests(mode = ''): Promise<void> {
