@@ -36,7 +36,7 @@ export function decodeJpeg(bytes) {
 /** Returns the bounding box of the dark pixels in fractions of the image, or null if there are none. */
 export function findInkBounds({ width, height, data }) {
   let [left, top, right, bottom] = [width, height, 0, 0];
-  for (let pixelIndex = 0; pixelIndex < width * height; pixelIndex++) {
+  for (let pixelIndex = 0; pixelIndex < data.length / 4; pixelIndex++) {
     if (data[pixelIndex * 4] > 128) continue;
     const [x, y] = [pixelIndex % width, Math.floor(pixelIndex / width)];
     [left, top, right, bottom] = [

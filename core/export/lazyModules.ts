@@ -5,3 +5,15 @@
 export function loadPdfBuilder(): typeof import('./pdf/buildPdf') {
   return require('./pdf/buildPdf');
 }
+
+export function loadSignatureRenderer(): typeof import('./pdf/drawSignature') {
+  return require('./pdf/drawSignature');
+}
+
+export function loadXlsxWriter(): typeof import('./createXlsx') {
+  return require('./createXlsx');
+}
+
+export function loadZipWriter(): typeof import('./writeZip') {
+  return require('./writeZip');
+}

@@ -1,10 +1,8 @@
 import { PDFDocument, PDFName, PDFString, rgb } from '@cantoo/pdf-lib';
-import { importDraft } from '@/core/capture/importDraft';
-import { createProposal, extractDraftFields } from '@/core/capture/proposal';
-import { saveDraft } from '@/core/capture/saveDraft';
 import { createLetterPhoto } from '@/dev/node/letterPhoto';
-import { addDocument, createPickedFile } from '@/dev/samples/addDocument';
+import { addDocument } from '@/dev/samples/addDocument';
 import { createLetterPdf } from '@/dev/samples/letterPdf';
+import { addMultiFileDocument } from '@/test/addMultiFileDocument';
 import { createTestArchive } from '@/test/createTestArchive';
 import { dumpPdfObjects, findInkBounds, readPageTexts, renderPages } from '@/test/pdfInspection';
 import { shareDocument } from './shareDocument';
@@ -17,17 +15,6 @@ let services;
 beforeEach(async () => {
   ({ archive, services } = await createTestArchive());
 });
-
-async function addFiles(fileContents, password = '') {
-  const files = await Promise.all(fileContents.map((bytes) => createPickedFile(services, bytes)));
-  const draft = await importDraft(archive, { files, source: 'files', requestPassword: async () => password });
-  await saveDraft(
-    archive,
-    draft,
-    await createProposal(archive, await extractDraftFields(archive, draft), {}),
-  );
-  return draft.id;
-}
 
 async function getSharedFile(documentId) {
   await shareDocument(archive, documentId);
@@ -64,7 +51,11 @@ test('shares a scan as a PDF with the proportions of the photo', async () => {
 });
 
 test('shares a PDF that needed a password without one', async () => {
-  const documentId = await addFiles([await createLetterPdf({ ...LETTER, userPassword: 'secret' })], 'secret');
+  const documentId = await addMultiFileDocument(
+    archive,
+    [await createLetterPdf({ ...LETTER, userPassword: 'secret' })],
+    'secret',
+  );
 
   const file = await getSharedFile(documentId);
 
@@ -72,7 +63,9 @@ test('shares a PDF that needed a password without one', async () => {
 });
 
 test('rebuilds an edited PDF that has only an owner password', async () => {
-  const documentId = await addFiles([await createLetterPdf({ ...LETTER, pageCount: 2, userPassword: '' })]);
+  const documentId = await addMultiFileDocument(archive, [
+    await createLetterPdf({ ...LETTER, pageCount: 2, userPassword: '' }),
+  ]);
   await archive.database.query('DELETE FROM pages WHERE "index" = 1');
 
   const file = await getSharedFile(documentId);
@@ -81,7 +74,7 @@ test('rebuilds an edited PDF that has only an owner password', async () => {
 });
 
 test('joins pages of several files in their current order', async () => {
-  const documentId = await addFiles([
+  const documentId = await addMultiFileDocument(archive, [
     await createLetterPdf({ ...LETTER, pageCount: 2 }),
     await createLetterPhoto(LETTER),
     await createLetterPdf({ ...LETTER, heading: 'Reminder' }),

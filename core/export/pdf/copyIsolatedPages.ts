@@ -8,6 +8,7 @@ import {
   PDFPage,
 } from '@cantoo/pdf-lib';
 import { detachAnnotations, flattenWidgets } from './annotations';
+import { isolateUnbalancedContent } from './contentStreams';
 import { retainKeys } from './dictionaries';
 import { pruneResources } from './pruneResources';
 
@@ -65,6 +66,7 @@ export async function copyIsolatedPages(
     retainKeys(node, PAGE_KEYS);
     detachAnnotations(node);
     pruneResources(node);
+    isolateUnbalancedContent(node);
     const copy = copier.copy(node);
     const pdfPage = PDFPage.of(copy, target.context.register(copy), target);
     flattenWidgets(pdfPage);

@@ -1,15 +1,13 @@
 import {
-  arrayAsString,
-  decodePDFRawStream,
   PDFArray,
   PDFDict,
   PDFName,
-  PDFRawStream,
   PDFStream,
   type PDFContext,
   type PDFObject,
   type PDFPageLeaf,
 } from '@cantoo/pdf-lib';
+import { decodeContent } from './contentStreams';
 
 /** The resource types that can hold content. The others, such as default colour spaces, apply without being named. */
 const CONTENT_RESOURCE_TYPES = ['XObject', 'Pattern', 'Shading', 'Font', 'ExtGState', 'Properties'];
@@ -21,13 +19,9 @@ function listChildren(object: PDFObject | undefined): PDFObject[] {
   return object instanceof PDFArray ? object.asArray() : [];
 }
 
-/** `content` is a content stream, or an array or dictionary of them. */
 function listNames(context: PDFContext, content: PDFObject | undefined): PDFName[] {
-  const object = context.lookup(content);
-  if (!(object instanceof PDFRawStream))
-    return listChildren(object).flatMap((child) => listNames(context, child));
-  const tokens = arrayAsString(decodePDFRawStream(object).decode()).match(NAME_TOKEN) ?? [];
-  return [...new Set(tokens)].map((token) => PDFName.of(token.slice(1)));
+  const tokens = new Set(decodeContent(context, content).match(NAME_TOKEN));
+  return [...tokens].map((token) => PDFName.of(token.slice(1)));
 }
 
 /** Returns the content of a form or a Type 3 font, which may name resources. */
