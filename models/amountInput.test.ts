@@ -22,6 +22,8 @@ test.each([
   ['1.234', 'ambiguous'],
   ['12.3456', 'tooManyDecimals'],
   ['1,2,3', 'notANumber'],
+  ['84 50', 'notANumber'],
+  ['12 pcs', 'unknownCurrency'],
   ['about 5', 'notANumber'],
   ['1234567890123', 'tooLarge'],
 ])('rejects %s as %s', (text, error) => {

@@ -1,11 +1,23 @@
 import { getDecimalCount, type Money } from './money';
 
-export type AmountInputError = 'notANumber' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge';
+export type AmountInputError =
+  'notANumber' | 'unknownCurrency' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge';
 export type AmountInputResult = { money: Money } | { error: AmountInputError };
 
 const MAX_INTEGER_DIGITS = 12;
 const CURRENCY_BY_SYMBOL: Record<string, string> = { '£': 'GBP', '€': 'EUR', '¥': 'JPY', '₹': 'INR' };
 const DOLLAR_CURRENCIES = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN'];
+const CURRENCY_CODES = `
+  AED AFN ALL AMD ANG AOA ARS AUD AWG AZN BAM BBD BDT BGN BHD BIF BMD BND BOB BRL BSD BTN BWP BYN BZD CAD CDF CHF
+  CLP CNY COP CRC CUP CVE CZK DJF DKK DOP DZD EGP ERN ETB EUR FJD FKP GBP GEL GHS GIP GMD GNF GTQ GYD HKD HNL HTG
+  HUF IDR ILS INR IQD IRR ISK JMD JOD JPY KES KGS KHR KMF KPW KRW KWD KYD KZT LAK LBP LKR LRD LSL LYD MAD MDL MGA
+  MKD MMK MNT MOP MRU MUR MVR MWK MXN MYR MZN NAD NGN NIO NOK NPR NZD OMR PAB PEN PGK PHP PKR PLN PYG QAR RON RSD
+  RUB RWF SAR SBD SCR SDG SEK SGD SHP SLE SOS SRD SSP STN SVC SYP SZL THB TJS TMT TND TOP TRY TTD TWD TZS UAH UGX
+  USD UYU UZS VES VND VUV WST XAF XCD XCG XOF XPF YER ZAR ZMW ZWG`
+  .trim()
+  .split(/\s+/);
+/** A space or apostrophe between digits that does not start a group of three, as in "84 50". */
+const MISPLACED_GROUP_SEPARATOR = /\d[\s'’]+(?!\d{3}(?!\d))\d/;
 const CURRENCY_MARKER = /[£€¥₹$]|(?<![A-Z])[A-Z]{3}(?![A-Z])/;
 const UNGROUPED_OR_GROUPED_INTEGER = /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3}|[1-9]\d{0,2}(\.\d{3})+)$/;
 
@@ -30,6 +42,8 @@ export function parseAmountInput(text: string, defaultCurrency: string): AmountI
     .replace(/[\s'’]/g, '')
     .replace(/[.,]-$/, '');
   if (!/^-?[\d.,]+$/.test(numberText) || !/\d/.test(numberText)) return { error: 'notANumber' };
+  if (MISPLACED_GROUP_SEPARATOR.test(normalizedText)) return { error: 'notANumber' };
+  if (currency !== defaultCurrency && !CURRENCY_CODES.includes(currency)) return { error: 'unknownCurrency' };
 
   const digits = numberText.replace('-', '');
   const separatorIndex = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));

@@ -58,3 +58,22 @@ export type BinderInput = Pick<Binder, 'name' | 'colour' | 'icon' | 'parentId' |
 export function getSpineSize(documentCount: number): { width: number; height: number } {
   return { height: 120 + 8 * Math.min(documentCount, 30), width: 24 + 2 * Math.min(documentCount, 40) };
 }
+
+/** Returns a palette colour that none of `binders` has, or green if they have all. */
+export function getUnusedColour(binders: Pick<Binder, 'colour'>[]): string {
+  const candidates = [BINDER_COLOURS.green, BINDER_COLOURS.blue, ...Object.values(BINDER_COLOURS)];
+  const isUnused = (colour: string) => binders.every((binder) => binder.colour !== colour);
+  return candidates.find(isUnused) ?? BINDER_COLOURS.green;
+}
+
+/** Returns the initial values of a new binder. A child binder inherits from its parent. */
+export function createBinderInput(binders: Binder[], parentId?: string): BinderInput {
+  const parent = binders.find(({ id }) => id === parentId);
+  return {
+    name: '',
+    colour: parent?.colour ?? getUnusedColour(binders),
+    icon: 'folder',
+    parentId: parent?.id ?? null,
+    leadDays: parent?.leadDays ?? DEFAULT_LEAD_DAYS,
+  };
+}

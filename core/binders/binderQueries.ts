@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '@/core/database/Database';
+import { UserFacingError } from '@/core/errors';
 import type { Binder } from '@/models/binder';
 import { getDescendantBinders } from '@/models/binderTree';
 
@@ -21,4 +22,16 @@ export async function listBinders(executor: SqlExecutor): Promise<CountedBinder[
       binder.documentCount,
     ),
   }));
+}
+
+/** Throws `UserFacingError` if the binder was deleted, which sync can do while a screen shows it. */
+export function requireBinder(binders: CountedBinder[], binderId: string): CountedBinder {
+  const binder = binders.find(({ id }) => id === binderId);
+  if (!binder) throw new UserFacingError(`No binder has id ${binderId}`, 'That binder no longer exists.');
+  return binder;
+}
+
+/** Returns a `sortOrder` after that of every binder. */
+export function getNextSortOrder(binders: Binder[]): number {
+  return Math.max(-1, ...binders.map(({ sortOrder }) => sortOrder)) + 1;
 }

@@ -1,9 +1,10 @@
 import { getTimestamp, type Archive } from '@/core/archive/Archive';
 import type { Transaction } from '@/core/database/Database';
 import { insertRow } from '@/core/database/rows';
-import { UserFacingError } from '@/core/errors';
 import type { Binder, BinderInput } from '@/models/binder';
-import { validateBinder } from './binderValidation';
+import { getParentError } from '@/models/binderTree';
+import { getNextSortOrder, listBinders } from './binderQueries';
+import { assertValidBinder, throwOnParentError } from './binderValidation';
 
 /** Inserts the binder after its siblings. */
 export async function insertBinder(
@@ -11,11 +12,9 @@ export async function insertBinder(
   transaction: Transaction,
   input: BinderInput,
 ): Promise<Binder> {
-  const [firstError] = Object.entries(validateBinder(input));
-  if (firstError) throw new UserFacingError(`Binder field ${firstError[0]} is invalid`, firstError[1]);
-  const [row] = await transaction.query<{ sortOrder: number | null }>(
-    'SELECT max(sortOrder) + 1 AS sortOrder FROM binders',
-  );
+  assertValidBinder(input);
+  const binders = await listBinders(transaction);
+  throwOnParentError(getParentError(binders, null, input.parentId));
   const binder: Binder = {
     id: archive.services.crypto.createUuid(),
     name: input.name.trim(),
@@ -23,7 +22,7 @@ export async function insertBinder(
     icon: input.icon,
     parentId: input.parentId,
     leadDays: input.leadDays,
-    sortOrder: row?.sortOrder ?? 0,
+    sortOrder: getNextSortOrder(binders),
     createdAt: getTimestamp(archive),
   };
   await insertRow(transaction, 'binders', binder);

@@ -26,7 +26,10 @@ CREATE TABLE documents (
   ocrText TEXT NOT NULL
 );
 CREATE INDEX documents_by_binder ON documents (binderId, sortDate);
+CREATE INDEX documents_by_binder_and_type ON documents (binderId, type, sortDate);
 CREATE INDEX documents_by_date ON documents (sortDate);
+CREATE INDEX documents_by_type ON documents (type, sortDate);
+CREATE INDEX documents_with_tags ON documents (tags) WHERE tags <> '[]';
 CREATE INDEX documents_by_creation ON documents (createdAt);
 CREATE INDEX documents_by_sender ON documents (senderKey, createdAt);
 

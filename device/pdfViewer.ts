@@ -1,5 +1,0 @@
-import type { PdfViewer } from '@/core/ports/pdfViewer';
-
-export function createPdfViewer(): PdfViewer {
-  return {};
-}
