@@ -1,36 +1,46 @@
-import FileX from 'lucide-react-native/icons/file-x';
+import { useNavigation } from '@react-navigation/native';
 import { DocumentDeadlines } from '@/components/Deadlines/DocumentDeadlines';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { QueryContent } from '@/components/ui/QueryContent';
+import { DocumentSyncStatus } from '@/components/Sync/DocumentSyncStatus';
 import { BackButton, Screen } from '@/components/ui/Screen';
 import { useQueryStore } from '@/context/ArchiveContext';
+import { formatBinderPath } from '@/models/binderTree';
 import { createDocumentStore } from '@/store/documentStore';
+import { DocumentActions } from './DocumentActions';
+import { DocumentContent } from './DocumentContent';
+import { DocumentMenu } from './DocumentMenu';
+import { DocumentOrigin } from './DocumentOrigin';
 import { FieldTiles } from './FieldTiles';
 import { PageCarousel } from './PageCarousel';
+import { TagsAndNotes } from './TagsAndNotes';
 
 export function DocumentScreen({ documentId }: { documentId: string }) {
-  const query = useQueryStore(createDocumentStore, documentId);
-  const binderPath = query.data?.binderPath;
+  const navigation = useNavigation();
+  const store = useQueryStore(createDocumentStore, documentId);
+  const { data } = store;
   return (
     <Screen
-      title={query.data?.document.title ?? 'Document'}
-      subtitle={binderPath?.map(({ name }) => name).join(' › ')}
-      binderColour={binderPath?.at(-1)?.colour}
+      title={data?.document.title ?? 'Document'}
+      subtitle={data ? formatBinderPath(data.binderPath) : undefined}
+      binderColour={data?.binder.colour}
       leading={<BackButton />}
+      actions={data && <DocumentMenu document={data.document} onDelete={store.deleteDocument} />}
+      footer={data && <DocumentActions document={data.document} store={store} />}
     >
-      <QueryContent query={query}>
-        {(data) =>
-          data === null ? (
-            <EmptyState icon={FileX} tone="neutral" title="This document was deleted" />
-          ) : (
-            <>
-              <PageCarousel pages={data.pages} />
-              <FieldTiles document={data.document} />
-              <DocumentDeadlines documentId={documentId} />
-            </>
-          )
-        }
-      </QueryContent>
+      <DocumentContent store={store}>
+        {(loadedData) => (
+          <>
+            <PageCarousel
+              pages={loadedData.pages}
+              onOpen={(pageIndex) => navigation.navigate('PageViewer', { documentId, pageIndex })}
+            />
+            <FieldTiles data={loadedData} onChange={store.updateDocument} />
+            <DocumentDeadlines documentId={documentId} />
+            <TagsAndNotes document={loadedData.document} store={store} />
+            <DocumentOrigin document={loadedData.document} />
+            <DocumentSyncStatus documentId={documentId} />
+          </>
+        )}
+      </DocumentContent>
     </Screen>
   );
 }

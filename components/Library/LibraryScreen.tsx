@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import Files from 'lucide-react-native/icons/files';
 import Plus from 'lucide-react-native/icons/plus';
-import { BinderIcon } from '@/components/ui/BinderMarks';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,26 +11,29 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useQueryStore } from '@/context/ArchiveContext';
 import { formatCount } from '@/models/formatters';
-import { createBinderStore } from '@/store/binderStore';
+import { createShelfStore } from '@/store/shelfStore';
+import { BinderList } from './BinderList';
 import { Shelf } from './Shelf';
 import { ShelfIllustration } from './ShelfIllustration';
 
 export function LibraryScreen() {
   const navigation = useNavigation();
-  const query = useQueryStore(createBinderStore);
-  const rootBinders = query.data?.filter(({ parentId }) => parentId === null) ?? [];
-  const documentCount = rootBinders.reduce((count, binder) => count + binder.totalDocumentCount, 0);
+  const store = useQueryStore(createShelfStore);
+  const { data } = store;
   const openEditor = () => navigation.navigate('BinderEditor', {});
 
   return (
     <Screen
       title="Library"
-      subtitle={`${formatCount(documentCount, 'document')} in ${formatCount(rootBinders.length, 'binder')}`}
+      subtitle={
+        data &&
+        `${formatCount(data.documentCount, 'document')} in ${formatCount(data.childBinders.length, 'binder')}`
+      }
       actions={<HeaderButton icon={Plus} label="New binder" onPress={openEditor} />}
     >
-      <QueryContent query={query}>
-        {() =>
-          rootBinders.length === 0 ? (
+      <QueryContent query={store}>
+        {({ childBinders, documentCount }) =>
+          childBinders.length === 0 ? (
             <EmptyState
               illustration={<ShelfIllustration />}
               title="Your shelf is empty"
@@ -40,19 +43,23 @@ export function LibraryScreen() {
             </EmptyState>
           ) : (
             <>
-              <Shelf binders={rootBinders} />
+              <Shelf
+                binders={childBinders}
+                onOpen={(binderId) => navigation.navigate('Binder', { binderId })}
+                onReorder={store.reorderBinder}
+                onCreate={openEditor}
+              />
               <Section title="Binders">
-                <ListCard>
-                  {rootBinders.map((binder) => (
-                    <ListRow
-                      key={binder.id}
-                      leading={<BinderIcon binder={binder} />}
-                      title={binder.name}
-                      subtitle={formatCount(binder.totalDocumentCount, 'document')}
-                    />
-                  ))}
-                </ListCard>
+                <BinderList binders={childBinders} />
               </Section>
+              <ListCard>
+                <ListRow
+                  icon={Files}
+                  title="All documents"
+                  subtitle={formatCount(documentCount, 'document')}
+                  onPress={() => navigation.navigate('Binder', {})}
+                />
+              </ListCard>
             </>
           )
         }
