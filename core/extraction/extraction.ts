@@ -26,6 +26,17 @@ export interface ExtractedField<Value> {
   alternativeCandidates: Candidate<Value>[];
 }
 
+export type Topic =
+  | 'utilities' | 'telecom' | 'insurance' | 'home' | 'health' | 'vehicle' | 'tax' | 'education' | 'work' | 'pets' | 'banking' | 'warranties';
+
+export interface Duration {
+  count: number;
+  unit: 'day' | 'businessDay' | 'week' | 'month' | 'year';
+}
+
+/** When notice must be given: by a stated day, or a period before the expiry date. */
+export type Notice = { lastDay: CalendarDate } | { period: Duration };
+
 export interface ExtractionInput {
   pages: PageText[];
   locale: string;
@@ -42,7 +53,11 @@ export interface Extraction {
   dueDate: ExtractedField<CalendarDate>;
   expiryDate: ExtractedField<CalendarDate>;
   expiryKind: 'expiry' | 'renewal';
+  notice: Notice | null;
   isDirectDebit: boolean;
   /** True for an unpaid invoice in which no due date was found. */
   isDueDateMissing: boolean;
+  /** The document's heading, if it says more than the name of its type. */
+  subjectLine: string | null;
+  topic: Topic | null;
 }

@@ -1,4 +1,6 @@
 import nodeCrypto from 'node:crypto';
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type * as NapiCanvas from '@napi-rs/canvas';
 import type BetterSqlite3 from 'better-sqlite3';
@@ -45,10 +47,23 @@ function loadCanvas(): typeof NapiCanvas {
   return requireNative('@napi-rs/canvas');
 }
 
-function createOcrWorker(): Promise<Tesseract.Worker> {
+/** The phones' engines read every Latin diacritic; Tesseract's English model alone misreads umlauts. */
+const OCR_LANGUAGES = ['eng', 'deu'];
+
+async function createOcrWorker(): Promise<Tesseract.Worker> {
   const { createWorker, OEM }: typeof Tesseract = requireNative('tesseract.js');
-  const langPath = path.join(getPackageDirectory('@tesseract.js-data/eng'), '4.0.0_best_int');
-  return createWorker('eng', OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
+  // Tesseract loads all languages from one directory.
+  const langPath = mkdtempSync(path.join(tmpdir(), 'duefolio-tessdata-'));
+  try {
+    for (const language of OCR_LANGUAGES) {
+      const fileName = `${language}.traineddata.gz`;
+      const packageDirectory = getPackageDirectory(`@tesseract.js-data/${language}`);
+      copyFileSync(path.join(packageDirectory, '4.0.0_best_int', fileName), path.join(langPath, fileName));
+    }
+    return await createWorker(OCR_LANGUAGES, OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
+  } finally {
+    rmSync(langPath, { recursive: true });
+  }
 }
 
 /** Stand-ins for tests, benchmarks and the evaluation command. */

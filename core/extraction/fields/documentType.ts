@@ -1,0 +1,69 @@
+import { DOCUMENT_TYPES, type DocumentType } from '@/models/document';
+import type { AnalyzedDocument } from '../analyzeDocument';
+import type { Candidate } from '../extraction';
+import { getRegion } from '../layout/segments';
+import { countWords, getKeywords, hasKeyword } from '../text/keywords';
+import { foldText } from '../text/tokens';
+import type { Heading } from './headings';
+
+const CUE_WEIGHT = 0.7;
+const MAX_CUE_SCORE = 3.5;
+/** A document with no better evidence is "other". */
+const OTHER_BASE_SCORE = 1.2;
+const MIN_WORD_COUNT = 8;
+const TIME_PATTERN = /\b[012]?\d:[0-5]\d/;
+const MAX_TILL_ASPECT_RATIO = 0.6;
+const MIN_TILL_EVIDENCE_COUNT = 3;
+
+function countCues({ segments }: AnalyzedDocument, type: DocumentType): number {
+  const cues = segments.flatMap((segment) =>
+    getKeywords(segment, 'cue', type).map(({ start, end }) => foldText(segment.text.slice(start, end))),
+  );
+  return new Set(cues).size;
+}
+
+/** A till prints the time and the tender on a narrow roll, addresses nobody and sets no due date. */
+function isTillReceipt(document: AnalyzedDocument): boolean {
+  const { segments, amounts, dates } = document;
+  const page = segments[0]?.cell.page;
+  if (!page || amounts.length === 0 || (segments.at(-1)?.cell.pageIndex ?? 0) > 1) return false;
+  const evidenceCount =
+    Math.min(3, countCues(document, 'receipt')) +
+    Number(page.width / page.height < MAX_TILL_ASPECT_RATIO) +
+    Number(segments.some(({ text }) => TIME_PATTERN.test(text))) +
+    Number(amounts.some(({ role }) => role === 'change')) -
+    2 * Number(dates.some(({ role }) => role === 'due' || role === 'debit' || role === 'end')) -
+    2 * Number(segments.some((segment) => hasKeyword(segment, 'party', 'greeting', 'closing'))) -
+    Number(segments.filter(({ isProse }) => isProse).length > 6);
+  return evidenceCount >= MIN_TILL_EVIDENCE_COUNT;
+}
+
+function scoreStructure(document: AnalyzedDocument): Partial<Record<DocumentType, number>> {
+  const { segments, amounts, dates } = document;
+  const hasTotal = amounts.some(({ role }) => role === 'payable' || role === 'grossTotal' || role === 'total');
+  const hasDueDate = dates.some(({ role }) => role === 'due' || role === 'debit');
+  const isDenied = segments.some((segment) => hasKeyword(segment, 'status', 'notInvoice'));
+  return {
+    invoice: (hasTotal ? 0.7 : 0) + (hasTotal && hasDueDate ? 1 : 0) - (isDenied ? 3 : 0) - (amounts.length > 0 ? 0 : 1.5),
+    receipt: isTillReceipt(document) ? 6 : amounts.length > 0 ? 0 : -1.5,
+    other: OTHER_BASE_SCORE,
+  };
+}
+
+export function findTypeCandidates(document: AnalyzedDocument, headings: Heading[]): Candidate<DocumentType>[] {
+  if (headings.length === 0 && document.segments.reduce((sum, segment) => sum + countWords(segment), 0) < MIN_WORD_COUNT)
+    return [];
+  const structureScores = scoreStructure(document);
+  const ranking = DOCUMENT_TYPES.map((type) => {
+    const [heading, secondHeading] = headings.filter(({ value }) => value === type);
+    const headingScore = (heading?.weight ?? 0) + Math.min(1, (secondHeading?.weight ?? 0) / 3);
+    const cueScore = Math.min(MAX_CUE_SCORE, CUE_WEIGHT * countCues(document, type)) * (type === 'other' ? 0.5 : 1);
+    return { type, heading, score: headingScore + cueScore + (structureScores[type] ?? 0) };
+  }).sort((first, second) => second.score - first.score);
+  const [bestScore = 0, secondScore = 0] = ranking.map(({ score }) => score);
+  return ranking.map(({ type, heading, score }, rank) => ({
+    value: type,
+    region: heading ? getRegion(heading) : null,
+    confidence: rank === 0 ? 0.55 + (bestScore - secondScore) / 8 : (0.49 * score) / bestScore,
+  }));
+}

@@ -1,0 +1,78 @@
+import { addCalendarDays, type CalendarDate } from '@/models/calendarDate';
+import type { DocumentType } from '@/models/document';
+import type { AnalyzedDocument } from '../analyzeDocument';
+import type { Candidate } from '../extraction';
+import { getRegion } from '../layout/segments';
+import { hasKeyword, includesKind } from '../text/keywords';
+import { getSubject, type DateMention, type DateRole } from '../values/dateRoles';
+import { addDuration, type DurationMention } from '../values/durations';
+
+interface ExpiryContext {
+  type: DocumentType;
+  docDate: CalendarDate | null;
+}
+
+const EXPIRING_TYPES: DocumentType[] = ['policy', 'contract', 'warranty', 'certificate'];
+const ANCHOR_ROLES = ['start', 'purchase', 'delivery', 'inspection'] as const;
+/** Below the threshold, so that a monthly bill offers its contract's end but adds no deadline by itself. */
+const OFFERED_CONFIDENCE = 0.4;
+const MIN_TERM_DAYS = 90;
+
+function scoreStatedDate({ role, label, segment, date }: DateMention, { type, docDate }: ExpiryContext): number {
+  const isWarranty = includesKind(label.preceding, 'warranty');
+  if (!EXPIRING_TYPES.includes(type)) return role === 'end' ? (isWarranty ? 0.7 : OFFERED_CONFIDENCE) : 0;
+  // "Scadenza", "vencimiento" and "échéance" mean both the due date and the expiry date.
+  const isDistant = date !== null && docDate !== null && date > addCalendarDays(docDate, 200);
+  const scores: Partial<Record<DateRole, number>> = {
+    end: includesKind(label.preceding, 'unrelated') ? 0.45 : 0.92,
+    periodEnd: type === 'policy' ? 0.84 : 0.6,
+    nextInspection: type === 'certificate' ? 0.85 : 0.3,
+    due: isDistant || type === 'warranty' || type === 'certificate' ? 0.75 : 0,
+  };
+  return (scores[role] ?? 0) - (segment.cell.pageIndex > 0 ? 0.07 : 0);
+}
+
+type Anchors = Map<DateRole, CalendarDate>;
+
+function scoreDuration(mention: DurationMention, anchors: Anchors, context: ExpiryContext): Candidate<CalendarDate>[] {
+  const { label, segment, value } = mention;
+  const { type, docDate } = context;
+  const keywords = [...label.preceding, ...label.following];
+  const subject = getSubject(label);
+  const isWarranty = includesKind(keywords, 'warranty') || (type === 'warranty' && hasKeyword(segment, 'date', 'warranty'));
+  const isTerm = subject === 'term' && EXPIRING_TYPES.includes(type);
+  const isExcluded = subject === 'notice' || subject === 'unrelated' || label.preceding[0]?.kind === 'within';
+  if (!(isWarranty || isTerm) || isExcluded) return [];
+  const namedRole = ANCHOR_ROLES.find((role) => includesKind(label.following, role) && anchors.has(role));
+  const defaultRoles: DateRole[] = type === 'policy' || type === 'contract' ? ['start'] : [...ANCHOR_ROLES];
+  const role = namedRole ?? defaultRoles.find((defaultRole) => anchors.has(defaultRole));
+  const anchor = (role && anchors.get(role)) ?? docDate;
+  if (anchor === null) return [];
+  const anniversary = addDuration(anchor, value);
+  if (anniversary < addCalendarDays(anchor, MIN_TERM_DAYS)) return [];
+  const isRenewalTerm = hasKeyword(segment, 'status', 'renewal') && segment.isProse && !includesKind(label.preceding, 'term');
+  const isOwnTerm = EXPIRING_TYPES.includes(type) && isWarranty === (type === 'warranty');
+  const score = isOwnTerm ? (namedRole ? 0.82 : role ? 0.74 : 0.6) : 0.55;
+  return [
+    {
+      // A term includes its start date, whereas a period after an event starts on the next day.
+      value: role === 'start' ? addCalendarDays(anniversary, -1) : anniversary,
+      confidence: score - (isRenewalTerm ? 0.2 : 0),
+      region: getRegion(mention),
+    },
+  ];
+}
+
+export function findExpiryDateCandidates(
+  { dates, durations }: AnalyzedDocument,
+  context: ExpiryContext,
+): Candidate<CalendarDate>[] {
+  const anchors: Anchors = new Map();
+  for (const { role, date } of dates) if (date !== null && !anchors.has(role)) anchors.set(role, date);
+  const statedDates = dates.flatMap((mention) => {
+    const { date } = mention;
+    if (date === null || (context.docDate !== null && date <= context.docDate)) return [];
+    return [{ value: date, confidence: scoreStatedDate(mention, context), region: getRegion(mention) }];
+  });
+  return [...statedDates, ...durations.flatMap((mention) => scoreDuration(mention, anchors, context))];
+}

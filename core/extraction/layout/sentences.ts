@@ -1,0 +1,52 @@
+import { analyzeText, hasKeyword } from '../text/keywords';
+import type { Span } from '../text/tokens';
+import type { Cell } from './rows';
+
+const MIN_WRAPPED_WORD_COUNT = 5;
+const MIN_LONG_LINE_WORD_COUNT = 9;
+/** In line heights, between centres. */
+const MAX_LINE_PITCH = 2.3;
+/** Bounds the work per value, which compares it with everything in its sentence. */
+const MAX_SENTENCE_LENGTH = 500;
+const MAX_ABBREVIATION_LENGTH = 4;
+
+const LOWER_CASE_WORD_PATTERN = /^\p{Ll}{2}/u;
+const OPEN_ENDING_PATTERN = /^(\p{Ll}[\p{L}'’]*|.*,)$/u;
+const SENTENCE_BREAK_PATTERN = /([\p{L}\d€%)]{1,20})[.!?] (?=[\p{Lu}¿¡])/gu;
+
+/** True if `lower` continues a sentence that wraps at the end of `upper`. */
+export function isWrappedLine(upper: Cell, lower: Cell): boolean {
+  const height = Math.max(upper.height, lower.height);
+  const isAligned = Math.abs(upper.left - lower.left) < 2 * height;
+  const isCentred = Math.abs(upper.left + upper.right - lower.left - lower.right) < 2 * height;
+  if (!(isAligned || isCentred) || lower.centreY - upper.centreY > MAX_LINE_PITCH * height) return false;
+  const words = upper.text.split(' ');
+  const lastWord = words.at(-1) ?? '';
+  if (words.length < MIN_WRAPPED_WORD_COUNT || /[.!?:]$/.test(lastWord)) return false;
+  const lowerCaseWordCount = words.filter((word) => LOWER_CASE_WORD_PATTERN.test(word)).length;
+  if (lowerCaseWordCount < 2) return false;
+  if (LOWER_CASE_WORD_PATTERN.test(lower.text) || OPEN_ENDING_PATTERN.test(lastWord)) return true;
+  return words.length >= MIN_LONG_LINE_WORD_COUNT && lowerCaseWordCount >= 4 && !/^[^ ]+( [^ ]+)?:/.test(lower.text);
+}
+
+function endsSentence(word: string): boolean {
+  if (/^\d{1,2}$/.test(word)) return false;
+  if (word.length <= MAX_ABBREVIATION_LENGTH && /^(\p{Lu}|\p{L}$)/u.test(word)) return false;
+  return !hasKeyword(analyzeText(word), 'grammar', 'abbreviation');
+}
+
+export function splitSentences(text: string): Span[] {
+  const ends = Array.from(text.matchAll(SENTENCE_BREAK_PATTERN))
+    .filter(([, word = '']) => endsSentence(word))
+    .map(({ 0: match, index }) => index + match.length);
+  const spans: Span[] = [];
+  let start = 0;
+  for (const sentenceEnd of [...ends, text.length]) {
+    while (start < sentenceEnd) {
+      const end = Math.min(sentenceEnd, start + MAX_SENTENCE_LENGTH);
+      spans.push({ start, end });
+      start = end;
+    }
+  }
+  return spans;
+}

@@ -1,0 +1,132 @@
+import type { CalendarDate } from '@/models/calendarDate';
+import { labelMentions, PREPOSITION_KINDS, type Label, type LabelledMention } from '../layout/labels';
+import type { Mention, Segment } from '../layout/segments';
+import { countWords, getKeywords, hasKeyword, includesKind, type Kind } from '../text/keywords';
+import { isDayFirstDocument } from './dateOrder';
+import { findDates, toDate, type DateParts } from './dates';
+
+export type DateRole =
+  | 'issue'
+  | 'generic'
+  | 'unlabelled'
+  | 'due'
+  | 'debit'
+  | 'paid'
+  | 'start'
+  | 'end'
+  | 'periodEnd'
+  | 'nextInspection'
+  | 'notice'
+  | 'purchase'
+  | 'delivery'
+  | 'inspection'
+  | 'unrelated';
+
+export interface DateMention extends LabelledMention<DateParts, 'date'> {
+  role: DateRole;
+  isDayFirst: boolean;
+  /** Null if the text omits the year. */
+  date: CalendarDate | null;
+}
+
+type LabelledDate = LabelledMention<DateParts, 'date'>;
+
+const QUALIFIER_KINDS = [...PREPOSITION_KINDS, 'generic', 'next', 'instalment', 'discount'];
+/** In characters. */
+const MAX_PREPOSITION_GAP = 12;
+const MAX_RANGE_GAP = 36;
+
+/** Returns the kind of the nearest keyword that says what a date or duration is about. */
+export function getSubject({ preceding, following }: Label<'date'>): Kind<'date'> | undefined {
+  return [...preceding, ...following].find(({ kind }) => !QUALIFIER_KINDS.includes(kind))?.kind;
+}
+
+function getPreposition({ label, start }: LabelledDate): Kind<'date'> | undefined {
+  const [nearest] = label.preceding;
+  const isAdjacent = nearest && (label.position !== 'inline' || start - nearest.end <= MAX_PREPOSITION_GAP);
+  return isAdjacent && PREPOSITION_KINDS.includes(nearest.kind) ? nearest.kind : undefined;
+}
+
+function isRange(first?: Mention<DateParts>, second?: Mention<DateParts>): boolean {
+  if (!first || !second || first.segment !== second.segment || second.start - first.end > MAX_RANGE_GAP) return false;
+  const { segment } = first;
+  if (/^\.? ?[-–—] ?$/.test(segment.text.slice(first.end, second.start))) return true;
+  const isBetween = ({ start, end }: { start: number; end: number }) => start >= first.end && end <= second.start;
+  return (
+    getKeywords(segment, 'grammar', 'range').some(isBetween) &&
+    countWords(segment, first.end, second.start) <= 4 &&
+    !getKeywords(segment, 'date', 'due', 'payment', 'notice', 'net').some(isBetween)
+  );
+}
+
+/** "Rechnung 12 vom 3.1.2027" dates the document; "Ihr Antrag vom" or a sentence refers to another one. */
+function getDatedRole({ segment, label }: LabelledDate): DateRole {
+  const subject = getSubject({ ...label, following: [] });
+  if (subject === 'issue') return 'issue';
+  if (subject === 'term' || subject === 'start') return hasKeyword(segment, 'heading') ? 'generic' : 'start';
+  if (subject === 'purchase' || subject === 'delivery' || subject === 'inspection') return subject;
+  if (subject === 'unrelated' || segment.isProse) return 'unrelated';
+  return hasKeyword(label.source, 'heading') || label.source.left ? 'issue' : 'generic';
+}
+
+function getRole(mention: LabelledDate): DateRole {
+  const { label, segment } = mention;
+  const preposition = getPreposition(mention);
+  const hasOwnLabel = includesKind(label.preceding, 'generic') && !segment.isProse;
+  const subject = getSubject(hasOwnLabel ? { ...label, following: [] } : label);
+  if (preposition === 'after') return 'unrelated';
+  if (preposition === 'dated' && !['due', 'debit', 'end'].includes(subject ?? '')) return getDatedRole(mention);
+  if (includesKind(label.preceding, 'next')) {
+    if (includesKind(label.preceding, 'inspection')) return 'nextInspection';
+    if (subject !== 'debit' && subject !== 'end' && subject !== 'due') return 'unrelated';
+  }
+  switch (subject) {
+    case undefined:
+      if (preposition === 'from') return 'start';
+      if (preposition === 'until') return includesKind(label.preceding, 'net') ? 'due' : 'periodEnd';
+      return includesKind(label.preceding, 'generic') ? 'generic' : 'unlabelled';
+    case 'term':
+    case 'warranty':
+    case 'start':
+      if (preposition === 'until') return 'end';
+      return subject === 'start' || preposition === 'from' ? 'start' : 'unlabelled';
+    case 'payment':
+      return preposition === 'from' ? 'unrelated' : 'due';
+    case 'paid':
+      return preposition === 'until' ? 'due' : 'paid';
+    case 'issue':
+    case 'due':
+    case 'debit':
+    case 'end':
+    case 'notice':
+    case 'purchase':
+    case 'delivery':
+    case 'inspection':
+      return subject;
+    default:
+      return 'unrelated';
+  }
+}
+
+/** A numeric date that does not exist in the document's order is read in the other order. */
+export function resolveDate({ value, isDayFirst }: Pick<DateMention, 'value' | 'isDayFirst'>, year: number) {
+  if (value.separator === null) return toDate(value, year, true);
+  return toDate(value, year, isDayFirst) ?? toDate(value, year, !isDayFirst);
+}
+
+/** Returns every date of the document with the role that its label gives it. */
+export function findDateMentions(segments: Segment[], locale: string): DateMention[] {
+  const mentions = labelMentions(segments.flatMap(findDates), 'date');
+  const isDayFirst = isDayFirstDocument(segments, mentions.map(({ value }) => value), locale);
+  return mentions.map((mention, index) => {
+    const { value } = mention;
+    const previous = mentions[index - 1];
+    const date = value.year === null ? null : resolveDate({ value, isDayFirst }, value.year);
+    if (previous && isRange(previous, mention)) {
+      const subject = getSubject({ ...previous.label, following: [] });
+      const role = subject === 'term' || subject === 'warranty' ? 'end' : subject === 'payment' ? 'due' : 'periodEnd';
+      return { ...mention, label: previous.label, isDayFirst, date, role };
+    }
+    return { ...mention, isDayFirst, date, role: isRange(mention, mentions[index + 1]) ? 'start' : getRole(mention) };
+  });
+}
