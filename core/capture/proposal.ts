@@ -1,10 +1,13 @@
 import { getToday, type Archive } from '@/core/archive/Archive';
 import { extractFields } from '@/core/extraction/extractFields';
-import type { Extraction } from '@/core/extraction/extraction';
+import { HIGH_CONFIDENCE_THRESHOLD, type Extraction } from '@/core/extraction/extraction';
+import { getExpiryDeadlineDate } from '@/core/extraction/fields/notice';
+import { getTypeTopic } from '@/core/extraction/fields/topic';
 import { listKnownSenders } from '@/core/filing/knownSenders';
+import { getSenderRuleType } from '@/core/filing/senderRules';
 import { suggestBinder } from '@/core/filing/suggestBinder';
 import { createTitle } from '@/core/filing/title';
-import { countDaysBetween } from '@/models/calendarDate';
+import { countDaysBetween, type CalendarDate } from '@/models/calendarDate';
 import type { Draft, ReviewValues } from './draft';
 
 const ASSUME_PAID_AFTER_DAYS = 30;
@@ -14,6 +17,8 @@ export interface Proposal {
   /** The extracted and suggested values, overridden by the draft's corrections. */
   values: ReviewValues;
   binderConfidence: number;
+  /** The date of the expiry or renewal deadline: the last day to give notice, or else `values.expiryDate`. */
+  expiryDeadlineDate: CalendarDate | null;
 }
 
 export async function extractDraftFields(archive: Archive, draft: Draft): Promise<Extraction> {
@@ -33,21 +38,28 @@ export async function createProposal(
   extraction: Extraction,
   corrections: Draft['corrections'],
 ): Promise<Proposal> {
+  const today = getToday(archive);
+  const { sender = extraction.sender.value } = corrections;
+  const isTypeConclusive = extraction.type.confidence >= HIGH_CONFIDENCE_THRESHOLD;
+  const ruleType = isTypeConclusive ? null : await getSenderRuleType(archive.database, sender);
   const fields = {
-    type: extraction.type.value,
-    sender: extraction.sender.value,
+    type: ruleType ?? extraction.type.value,
+    sender,
     docDate: extraction.docDate.value,
     amount: extraction.amount.value,
     dueDate: extraction.dueDate.value,
     expiryDate: extraction.expiryDate.value,
     ...corrections,
   };
-  const suggestion = await suggestBinder(archive.database, fields);
-  const isPaid =
-    fields.dueDate !== null && countDaysBetween(fields.dueDate, getToday(archive)) > ASSUME_PAID_AFTER_DAYS;
+  const title = createTitle(fields, fields.type === extraction.type.value ? extraction.subjectLine : null);
+  const topic = getTypeTopic(fields.type) ?? extraction.topic;
+  const suggestion = await suggestBinder(archive.database, { ...fields, topic });
+  const isPaid = fields.dueDate !== null && countDaysBetween(fields.dueDate, today) > ASSUME_PAID_AFTER_DAYS;
   return {
     extraction,
-    values: { title: createTitle(fields), binder: suggestion.binder, isPaid, ...fields },
+    values: { title, binder: suggestion.binder, isPaid, ...fields },
     binderConfidence: suggestion.confidence,
+    expiryDeadlineDate:
+      fields.expiryDate && getExpiryDeadlineDate(fields.expiryDate, extraction.notice, today),
   };
 }

@@ -41,16 +41,21 @@ export function extractFields(input: ExtractionInput): Extraction {
   const mentionsRenewal = document.segments.some((segment) => hasKeyword(segment, 'status', 'renewal'));
   return {
     type: typeField,
-    sender: selectCandidate(findSenderCandidates(document, knownSenders), (best, other) => !areRelatedNames(best, other)),
+    sender: selectCandidate(
+      findSenderCandidates(document, knownSenders),
+      (best, other) => !areRelatedNames(best, other),
+    ),
     docDate,
     amount,
     dueDate,
     expiryDate: selectCandidate(findExpiryDateCandidates(document, { type, docDate: docDate.value })),
     expiryKind: canRenew && (notice !== null || mentionsRenewal) ? 'renewal' : 'expiry',
     notice,
-    isDirectDebit: dueDateCandidates.some(({ value, isDirectDebit }) => isDirectDebit && value === dueDate.value),
+    isDirectDebit: dueDateCandidates.some(
+      ({ value, isDirectDebit }) => isDirectDebit && value === dueDate.value,
+    ),
     isDueDateMissing: type === 'invoice' && !isSettled && dueDate.value === null,
     subjectLine: heading ? getSubjectLine(heading) : null,
-    topic: findTopic(document.segments, type, MIN_TOPIC_KEYWORD_COUNT),
+    topic: findTopic(document.segments, MIN_TOPIC_KEYWORD_COUNT),
   };
 }

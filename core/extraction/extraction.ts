@@ -27,7 +27,18 @@ export interface ExtractedField<Value> {
 }
 
 export type Topic =
-  | 'utilities' | 'telecom' | 'insurance' | 'home' | 'health' | 'vehicle' | 'tax' | 'education' | 'work' | 'pets' | 'banking' | 'warranties';
+  | 'utilities'
+  | 'telecom'
+  | 'insurance'
+  | 'home'
+  | 'health'
+  | 'vehicle'
+  | 'tax'
+  | 'education'
+  | 'work'
+  | 'pets'
+  | 'banking'
+  | 'warranties';
 
 export interface Duration {
   count: number;

@@ -24,7 +24,12 @@ export function selectCandidate<Value>(
   const ranking = [...candidateByValue.values()];
   const [best, ...others] = ranking;
   if (!best || best.confidence < MIN_CONFIDENCE_THRESHOLD)
-    return { value: null, confidence: 0, region: null, alternativeCandidates: ranking.slice(0, MAX_ALTERNATIVE_COUNT) };
+    return {
+      value: null,
+      confidence: 0,
+      region: null,
+      alternativeCandidates: ranking.slice(0, MAX_ALTERNATIVE_COUNT),
+    };
   const isContested = others.some(
     (other) => best.confidence - other.confidence < MIN_LEAD && isRival(best.value, other.value),
   );

@@ -2,7 +2,9 @@ import { foldText } from './text/tokens';
 import { VOCABULARIES } from './vocabulary';
 
 function listLegalForms(): string[] {
-  const phrases = VOCABULARIES.flatMap(({ keywords: { party } }) => `${party.legalForm},${party.ambiguousLegalForm}`.split(','));
+  const phrases = VOCABULARIES.flatMap(({ keywords: { party } }) =>
+    `${party.legalForm},${party.ambiguousLegalForm}`.split(','),
+  );
   return phrases.map((phrase) => foldText(phrase).replace(/[^a-z]/g, ''));
 }
 
@@ -10,9 +12,14 @@ const IGNORED_WORDS = new Set(['the', 'and', 'und', ...listLegalForms()]);
 
 /** Returns the words that identify a name: no legal form, accents or punctuation, and "ue" as "u". */
 export function listNameWords(name: string): string[] {
-  const words = foldText(name).replace(/[.'’/]/g, '').match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words =
+    foldText(name)
+      .replace(/[.'’/]/g, '')
+      .match(/[\p{L}\p{N}]+/gu) ?? [];
   const significantWords = words.filter((word) => !IGNORED_WORDS.has(word));
-  return (significantWords.length > 0 ? significantWords : words).map((word) => word.replace(/([aou])e/g, '$1'));
+  return (significantWords.length > 0 ? significantWords : words).map((word) =>
+    word.replace(/([aou])e/g, '$1'),
+  );
 }
 
 /** Returns the key that spelling variants of a sender's name share. */

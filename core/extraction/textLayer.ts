@@ -7,7 +7,8 @@ const MAX_IMPLAUSIBLE_WORD_RATIO = 0.3;
 const MAX_SPACED_LINE_RATIO = 0.3;
 
 /** Control, private-use and replacement characters, and the "Ã©" of UTF-8 read as Latin-1. */
-const UNREADABLE_PATTERN = /[\u0000-\u0008\u000e-\u001f\u0080-\u009f\ue000-\uf8ff\ufffd]|Ã[\u00a0-\u00bf]|\(cid:/g;
+const UNREADABLE_PATTERN =
+  /[\u0000-\u0008\u000e-\u001f\u0080-\u009f\ue000-\uf8ff\ufffd]|Ã[\u00a0-\u00bf]|\(cid:/g;
 const LETTER_SPACED_PATTERN = /(?<!\S)\S(?: \S(?!\S)){3,}/gu;
 const LATIN_WORD_PATTERN = /[A-Za-zÀ-ÿ]{4,}/g;
 /** No vowel, a run of consonants, or a capital inside a word twice: the result of a wrong font encoding. */
@@ -24,7 +25,8 @@ function isGarbled(text: string): boolean {
   return (
     letterCount < Math.max(MIN_LETTER_COUNT, MIN_LETTER_RATIO * characterCount) ||
     countMatches(text, UNREADABLE_PATTERN) > MAX_UNREADABLE_RATIO * letterCount ||
-    words.filter((word) => IMPLAUSIBLE_WORD_PATTERN.test(word)).length > MAX_IMPLAUSIBLE_WORD_RATIO * words.length
+    words.filter((word) => IMPLAUSIBLE_WORD_PATTERN.test(word)).length >
+      MAX_IMPLAUSIBLE_WORD_RATIO * words.length
   );
 }
 

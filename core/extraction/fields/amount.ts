@@ -8,13 +8,49 @@ import type { AmountMention, AmountRole } from '../values/amountRoles';
 
 type RoleScores = Partial<Record<AmountRole, number>>;
 
-const BILL_SCORES: RoleScores = { payable: 0.92, credit: 0.86, grossTotal: 0.8, total: 0.72, premium: 0.62, generic: 0.46, recurring: 0.42, price: 0.35, subtotal: 0.35, tendered: 0.3, unlabelled: 0.25 };
+const BILL_SCORES: RoleScores = {
+  payable: 0.92,
+  credit: 0.86,
+  grossTotal: 0.8,
+  total: 0.72,
+  premium: 0.62,
+  generic: 0.46,
+  recurring: 0.42,
+  price: 0.35,
+  subtotal: 0.35,
+  tendered: 0.3,
+  unlabelled: 0.25,
+};
 
 const SCORES_BY_TYPE: Record<DocumentType, RoleScores> = {
   invoice: BILL_SCORES,
-  receipt: { ...BILL_SCORES, payable: 0.84, grossTotal: 0.78, total: 0.76, credit: 0.4, tendered: 0.42, subtotal: 0.42 },
-  policy: { premium: 0.76, payable: 0.74, grossTotal: 0.72, total: 0.64, recurring: 0.52, price: 0.5, generic: 0.3 },
-  contract: { total: 0.62, grossTotal: 0.62, payable: 0.56, recurring: 0.55, premium: 0.55, price: 0.52, generic: 0.3 },
+  receipt: {
+    ...BILL_SCORES,
+    payable: 0.84,
+    grossTotal: 0.78,
+    total: 0.76,
+    credit: 0.4,
+    tendered: 0.42,
+    subtotal: 0.42,
+  },
+  policy: {
+    premium: 0.76,
+    payable: 0.74,
+    grossTotal: 0.72,
+    total: 0.64,
+    recurring: 0.52,
+    price: 0.5,
+    generic: 0.3,
+  },
+  contract: {
+    total: 0.62,
+    grossTotal: 0.62,
+    payable: 0.56,
+    recurring: 0.55,
+    premium: 0.55,
+    price: 0.52,
+    generic: 0.3,
+  },
   warranty: { price: 0.72, grossTotal: 0.66, total: 0.62 },
   certificate: { grossTotal: 0.35, total: 0.35, payable: 0.35 },
   other: { payable: 0.66, grossTotal: 0.62, total: 0.56, credit: 0.55, generic: 0.28 },
@@ -29,14 +65,20 @@ const getMagnitude = ({ value }: AmountMention) => Math.abs(value.amountMinor);
 
 /** True if the amount is the sum of two earlier amounts or of the run before it, or is tender less change. */
 function isConfirmedByArithmetic(amounts: AmountMention[], index: number, magnitude: number): boolean {
-  const earlier = amounts.slice(Math.max(0, index - ARITHMETIC_WINDOW), index).filter((other) => getMagnitude(other) > 0);
+  const earlier = amounts
+    .slice(Math.max(0, index - ARITHMETIC_WINDOW), index)
+    .filter((other) => getMagnitude(other) > 0);
   const terms = earlier.map(getMagnitude);
   if (terms.some((term, termIndex) => terms.includes(magnitude - term, termIndex + 1))) return true;
   let sum = 0;
-  if (earlier.reverse().some(({ value }, count) => (sum += value.amountMinor) === magnitude && count > 0)) return true;
+  if (earlier.reverse().some(({ value }, count) => (sum += value.amountMinor) === magnitude && count > 0))
+    return true;
   const later = amounts.slice(index + 1, index + 1 + ARITHMETIC_WINDOW);
   const change = later.find(({ role }) => role === 'change');
-  return !!change && later.some((other) => other !== change && getMagnitude(other) - getMagnitude(change) === magnitude);
+  return (
+    !!change &&
+    later.some((other) => other !== change && getMagnitude(other) - getMagnitude(change) === magnitude)
+  );
 }
 
 /** True if a total that follows differs only by cash rounding. */
@@ -44,13 +86,17 @@ function isRoundedLater(amounts: AmountMention[], index: number, magnitude: numb
   return amounts.slice(index + 1, index + 4).some((other) => {
     const difference = Math.abs(getMagnitude(other) - magnitude);
     const isRounded = getMagnitude(other) % MAX_CASH_ROUNDING_MINOR === 0;
-    return TOTAL_ROLES.includes(other.role) && isRounded && difference > 0 && difference < MAX_CASH_ROUNDING_MINOR;
+    return (
+      TOTAL_ROLES.includes(other.role) && isRounded && difference > 0 && difference < MAX_CASH_ROUNDING_MINOR
+    );
   });
 }
 
 function scoreContext({ label, segment, role, value }: AmountMention, type: DocumentType): number {
-  const isColumnEntry = label.position === 'above' && (role === 'total' || /\d[.,]\d\d/.test(segment.below?.text ?? ''));
-  const isTotalOfRole = (role === 'premium' && includesKind(label.preceding, 'total', 'grossTotal', 'payable')) ||
+  const isColumnEntry =
+    label.position === 'above' && (role === 'total' || /\d[.,]\d\d/.test(segment.below?.text ?? ''));
+  const isTotalOfRole =
+    (role === 'premium' && includesKind(label.preceding, 'total', 'grossTotal', 'payable')) ||
     (type === 'contract' && role === 'total' && includesKind(label.preceding, 'recurring'));
   const isIncidental = segment.isProse && type !== 'invoice' && type !== 'policy' && role !== 'recurring';
   const isDeduction = value.amountMinor < 0 && !TOTAL_ROLES.includes(role) && role !== 'credit';

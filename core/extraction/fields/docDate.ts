@@ -14,7 +14,9 @@ const MAX_DAYS_AHEAD = 31;
 const SWAPPED_ORDER_CONFIDENCE = 0.3;
 
 function scoreUnlabelled({ segment, start, end }: DateMention, type: DocumentType | null): number {
-  const hasTime = [segment, segment.left, segment.right].some((other) => other && TIME_PATTERN.test(other.text));
+  const hasTime = [segment, segment.left, segment.right].some(
+    (other) => other && TIME_PATTERN.test(other.text),
+  );
   if (type === 'receipt') return hasTime ? 0.86 : segment.isProse ? 0.5 : 0.75;
   const isAtEnd = countWords(segment, end) === 0;
   if (isAtEnd && PLACE_PATTERN.test(segment.text.slice(0, start))) return 0.84;
@@ -30,7 +32,8 @@ function scoreRole(mention: DateMention, type: DocumentType | null): number {
     case 'issue':
       return segment.isProse ? 0.8 : 0.95;
     case 'generic': {
-      const isColumnHeader = label.position === 'above' && /\d\d/.test(segment.below?.text ?? '') && segment.right;
+      const isColumnHeader =
+        label.position === 'above' && /\d\d/.test(segment.below?.text ?? '') && segment.right;
       return isColumnHeader || segment.isProse ? 0.6 : label.wordCount > 1 ? 0.76 : 0.88;
     }
     case 'unlabelled':
@@ -62,7 +65,8 @@ export function findDocDateCandidates(
     const positionPenalty = (segment.cell.pageIndex === 0 ? 0 : 0.03) + segment.rowFraction * 0.01;
     const confidence = scoreRole(mention, type) - positionPenalty - (date > latestDate ? 0.25 : 0);
     const candidate = { value: date, confidence, region: getRegion(mention) };
-    const swappedDate = value.separator === '/' && resolveDate({ value, isDayFirst: !isDayFirst }, value.year);
+    const swappedDate =
+      value.separator === '/' && resolveDate({ value, isDayFirst: !isDayFirst }, value.year);
     return swappedDate && confidence > 0.7
       ? [candidate, { ...candidate, value: swappedDate, confidence: SWAPPED_ORDER_CONFIDENCE }]
       : [candidate];

@@ -40,24 +40,37 @@ function isTillReceipt(document: AnalyzedDocument): boolean {
 
 function scoreStructure(document: AnalyzedDocument): Partial<Record<DocumentType, number>> {
   const { segments, amounts, dates } = document;
-  const hasTotal = amounts.some(({ role }) => role === 'payable' || role === 'grossTotal' || role === 'total');
+  const hasTotal = amounts.some(
+    ({ role }) => role === 'payable' || role === 'grossTotal' || role === 'total',
+  );
   const hasDueDate = dates.some(({ role }) => role === 'due' || role === 'debit');
   const isDenied = segments.some((segment) => hasKeyword(segment, 'status', 'notInvoice'));
   return {
-    invoice: (hasTotal ? 0.7 : 0) + (hasTotal && hasDueDate ? 1 : 0) - (isDenied ? 3 : 0) - (amounts.length > 0 ? 0 : 1.5),
+    invoice:
+      (hasTotal ? 0.7 : 0) +
+      (hasTotal && hasDueDate ? 1 : 0) -
+      (isDenied ? 3 : 0) -
+      (amounts.length > 0 ? 0 : 1.5),
     receipt: isTillReceipt(document) ? 6 : amounts.length > 0 ? 0 : -1.5,
     other: OTHER_BASE_SCORE,
   };
 }
 
-export function findTypeCandidates(document: AnalyzedDocument, headings: Heading[]): Candidate<DocumentType>[] {
-  if (headings.length === 0 && document.segments.reduce((sum, segment) => sum + countWords(segment), 0) < MIN_WORD_COUNT)
+export function findTypeCandidates(
+  document: AnalyzedDocument,
+  headings: Heading[],
+): Candidate<DocumentType>[] {
+  if (
+    headings.length === 0 &&
+    document.segments.reduce((sum, segment) => sum + countWords(segment), 0) < MIN_WORD_COUNT
+  )
     return [];
   const structureScores = scoreStructure(document);
   const ranking = DOCUMENT_TYPES.map((type) => {
     const [heading, secondHeading] = headings.filter(({ value }) => value === type);
     const headingScore = (heading?.weight ?? 0) + Math.min(1, (secondHeading?.weight ?? 0) / 3);
-    const cueScore = Math.min(MAX_CUE_SCORE, CUE_WEIGHT * countCues(document, type)) * (type === 'other' ? 0.5 : 1);
+    const cueScore =
+      Math.min(MAX_CUE_SCORE, CUE_WEIGHT * countCues(document, type)) * (type === 'other' ? 0.5 : 1);
     return { type, heading, score: headingScore + cueScore + (structureScores[type] ?? 0) };
   }).sort((first, second) => second.score - first.score);
   const [bestScore = 0, secondScore = 0] = ranking.map(({ score }) => score);

@@ -52,16 +52,19 @@ function resolveYear(mention: DateMention, earliestDate: CalendarDate): Calendar
 function scoreStatedDate(mention: DateMention, { type, docDate, today }: DueDateContext): DueDateCandidate[] {
   const { role, label, segment } = mention;
   if ((role !== 'due' && role !== 'debit') || isDiscountTerm(mention)) return [];
-  const date = mention.date ?? resolveYear(mention, docDate.value ?? addCalendarDays(today, -YEARLESS_LOOKBACK_DAYS));
+  const date =
+    mention.date ?? resolveYear(mention, docDate.value ?? addCalendarDays(today, -YEARLESS_LOOKBACK_DAYS));
   if (!date) return [];
   const isImplausible =
-    docDate.value !== null && (date < docDate.value || date > addCalendarDays(docDate.value, MAX_PAYMENT_TERM_DAYS));
+    docDate.value !== null &&
+    (date < docDate.value || date > addCalendarDays(docDate.value, MAX_PAYMENT_TERM_DAYS));
   const score =
     (getSubject(label) === 'payment' ? 0.88 : 0.92) -
     (isImplausible ? (type === 'invoice' ? 0.35 : 0.5) : 0) -
     (includesKind(label.preceding, 'instalment', 'next') ? 0.2 : 0) -
     (segment.cell.pageIndex > 0 ? 0.07 : 0);
-  const confidence = mention.date === null && docDate.value === null ? Math.min(score, UNCERTAIN_CONFIDENCE) : score;
+  const confidence =
+    mention.date === null && docDate.value === null ? Math.min(score, UNCERTAIN_CONFIDENCE) : score;
   const isDirectDebit = role === 'debit' || hasKeyword(segment, 'date', 'debit');
   return [{ value: date, confidence, region: getRegion(mention), isDirectDebit }];
 }
@@ -72,8 +75,13 @@ function scorePaymentTerm(mention: DurationMention, { docDate }: DueDateContext)
   const keywords = [...label.preceding, ...label.following];
   const subject = getSubject(label);
   const isNet = includesKind(keywords, 'net');
-  const isPayment = subject === 'due' || subject === 'payment' || subject === 'debit' || (isNet && subject !== 'unrelated');
-  const isTerm = isNet || includesKind(label.preceding, 'within') || (!segment.isProse && value.unit === 'day') || subject === 'due';
+  const isPayment =
+    subject === 'due' || subject === 'payment' || subject === 'debit' || (isNet && subject !== 'unrelated');
+  const isTerm =
+    isNet ||
+    includesKind(label.preceding, 'within') ||
+    (!segment.isProse && value.unit === 'day') ||
+    subject === 'due';
   if (!isPayment || !isTerm || label.preceding[0]?.kind === 'after') return [];
   const date = addDuration(docDate.value, value);
   const isEndOfMonth = hasKeyword(segment, 'unit', 'endOfMonth');
@@ -101,7 +109,10 @@ function findImmediateTerms({ segments }: AnalyzedDocument, { docDate }: DueDate
   );
 }
 
-export function findDueDateCandidates(document: AnalyzedDocument, context: DueDateContext): DueDateCandidate[] {
+export function findDueDateCandidates(
+  document: AnalyzedDocument,
+  context: DueDateContext,
+): DueDateCandidate[] {
   const termPenalty = context.type === 'invoice' ? 0 : 0.2;
   return [
     ...document.dates.flatMap((mention) => scoreStatedDate(mention, context)),

@@ -18,7 +18,10 @@ const ANCHOR_ROLES = ['start', 'purchase', 'delivery', 'inspection'] as const;
 const OFFERED_CONFIDENCE = 0.4;
 const MIN_TERM_DAYS = 90;
 
-function scoreStatedDate({ role, label, segment, date }: DateMention, { type, docDate }: ExpiryContext): number {
+function scoreStatedDate(
+  { role, label, segment, date }: DateMention,
+  { type, docDate }: ExpiryContext,
+): number {
   const isWarranty = includesKind(label.preceding, 'warranty');
   if (!EXPIRING_TYPES.includes(type)) return role === 'end' ? (isWarranty ? 0.7 : OFFERED_CONFIDENCE) : 0;
   // "Scadenza", "vencimiento" and "échéance" mean both the due date and the expiry date.
@@ -34,12 +37,17 @@ function scoreStatedDate({ role, label, segment, date }: DateMention, { type, do
 
 type Anchors = Map<DateRole, CalendarDate>;
 
-function scoreDuration(mention: DurationMention, anchors: Anchors, context: ExpiryContext): Candidate<CalendarDate>[] {
+function scoreDuration(
+  mention: DurationMention,
+  anchors: Anchors,
+  context: ExpiryContext,
+): Candidate<CalendarDate>[] {
   const { label, segment, value } = mention;
   const { type, docDate } = context;
   const keywords = [...label.preceding, ...label.following];
   const subject = getSubject(label);
-  const isWarranty = includesKind(keywords, 'warranty') || (type === 'warranty' && hasKeyword(segment, 'date', 'warranty'));
+  const isWarranty =
+    includesKind(keywords, 'warranty') || (type === 'warranty' && hasKeyword(segment, 'date', 'warranty'));
   const isTerm = subject === 'term' && EXPIRING_TYPES.includes(type);
   const isExcluded = subject === 'notice' || subject === 'unrelated' || label.preceding[0]?.kind === 'within';
   if (!(isWarranty || isTerm) || isExcluded) return [];
@@ -50,7 +58,8 @@ function scoreDuration(mention: DurationMention, anchors: Anchors, context: Expi
   if (anchor === null) return [];
   const anniversary = addDuration(anchor, value);
   if (anniversary < addCalendarDays(anchor, MIN_TERM_DAYS)) return [];
-  const isRenewalTerm = hasKeyword(segment, 'status', 'renewal') && segment.isProse && !includesKind(label.preceding, 'term');
+  const isRenewalTerm =
+    hasKeyword(segment, 'status', 'renewal') && segment.isProse && !includesKind(label.preceding, 'term');
   const isOwnTerm = EXPIRING_TYPES.includes(type) && isWarranty === (type === 'warranty');
   const score = isOwnTerm ? (namedRole ? 0.82 : role ? 0.74 : 0.6) : 0.55;
   return [

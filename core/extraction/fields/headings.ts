@@ -7,7 +7,15 @@ export interface Heading extends Mention<DocumentType> {
 }
 
 /** A heading that names two types is the earlier one: a "warranty certificate" is a warranty. */
-const TYPE_PRECEDENCE: DocumentType[] = ['other', 'receipt', 'invoice', 'warranty', 'policy', 'contract', 'certificate'];
+const TYPE_PRECEDENCE: DocumentType[] = [
+  'other',
+  'receipt',
+  'invoice',
+  'warranty',
+  'policy',
+  'contract',
+  'certificate',
+];
 const MAX_HEADING_WORD_COUNT = 9;
 const MAX_FONT_BONUS = 2.5;
 
@@ -16,8 +24,14 @@ function isReference(segment: Segment, end: number): boolean {
   const isNumbered = getKeywords(segment, 'grammar', 'numberMarker').some(
     (marker) => Math.abs(marker.start - end) <= 2 || marker.start === 0,
   );
-  const hasValue = segment.cell.fontScale < 1.2 && segment.right !== undefined && /\d/.test(segment.right.text);
-  return isNumbered || hasValue || /^(\.? ?#|:)/.test(segment.text.slice(end)) || /nummer$/i.test(segment.text.slice(0, end));
+  const hasValue =
+    segment.cell.fontScale < 1.2 && segment.right !== undefined && /\d/.test(segment.right.text);
+  return (
+    isNumbered ||
+    hasValue ||
+    /^(\.? ?#|:)/.test(segment.text.slice(end)) ||
+    /nummer$/i.test(segment.text.slice(0, end))
+  );
 }
 
 function findHeading(segment: Segment): Heading[] {
@@ -29,14 +43,24 @@ function findHeading(segment: Segment): Heading[] {
     .sort((first, second) => TYPE_PRECEDENCE.indexOf(first.kind) - TYPE_PRECEDENCE.indexOf(second.kind));
   if (!keyword) return [];
   const { kind, start, end } = keyword;
-  const isInsurance = (kind === 'contract' || kind === 'certificate') && hasKeyword(segment, 'topic', 'insurance');
+  const isInsurance =
+    (kind === 'contract' || kind === 'certificate') && hasKeyword(segment, 'topic', 'insurance');
   const { fontScale, pageIndex } = segment.cell;
-  const isSentence = (segment.isProse && fontScale < 1.2) || (wordCount > 2 && /\p{L}{3}[.,]$/u.test(segment.text));
+  const isSentence =
+    (segment.isProse && fontScale < 1.2) || (wordCount > 2 && /\p{L}{3}[.,]$/u.test(segment.text));
   const baseWeight = isSentence ? 0.5 : isReference(segment, end) ? 2 : wordCount <= 5 ? 4 : 3;
   const fontBonus = isSentence ? 0 : Math.min(MAX_FONT_BONUS, Math.max(0, (fontScale - 1.1) * 4));
   const isNearTop = segment.rowIndex < 6 || segment.rowFraction < 0.5;
   const positionFactor = (isNearTop ? 1 - segment.rowFraction / 4 : 0.5) * (pageIndex === 0 ? 1 : 0.5);
-  return [{ segment, start, end, value: isInsurance ? 'policy' : kind, weight: (baseWeight + fontBonus) * positionFactor }];
+  return [
+    {
+      segment,
+      start,
+      end,
+      value: isInsurance ? 'policy' : kind,
+      weight: (baseWeight + fontBonus) * positionFactor,
+    },
+  ];
 }
 
 /** Returns the segments that name a type of document, most prominent first. */
@@ -54,12 +78,16 @@ const MIN_COMPOUND_LENGTH = 12;
 /** Returns the heading's text if it says more than the type's name, as "Your electricity bill" does. */
 export function getSubjectLine({ segment, start, end, weight }: Heading): string | null {
   const possessive = getKeywords(segment, 'grammar', 'possessive').find((keyword) => keyword.start === 0);
-  const [suffix] = [...getKeywords(segment, 'grammar', 'numberMarker'), ...getKeywords(segment, 'date', 'dated')]
+  const [suffix] = [
+    ...getKeywords(segment, 'grammar', 'numberMarker'),
+    ...getKeywords(segment, 'date', 'dated'),
+  ]
     .filter((keyword) => keyword.start >= end)
     .sort((first, second) => first.start - second.start);
   const text = segment.text.slice(possessive?.end ?? 0, suffix?.start).trim();
   const isSpecific = text.includes(' ') || end - start >= MIN_COMPOUND_LENGTH;
-  const isClean = /^[\p{L} '’:&-]+( 20\d\d(\/\d\d)?)?$/u.test(text) && !hasKeyword(segment, 'party', 'legalForm');
+  const isClean =
+    /^[\p{L} '’:&-]+( 20\d\d(\/\d\d)?)?$/u.test(text) && !hasKeyword(segment, 'party', 'legalForm');
   if (weight < MIN_SUBJECT_WEIGHT || !isSpecific || !isClean || text.length > MAX_SUBJECT_LENGTH) return null;
   const rest = text === text.toUpperCase() ? text.slice(1).toLowerCase() : text.slice(1);
   return text.charAt(0).toUpperCase() + rest;

@@ -11,20 +11,33 @@ function isNoticePeriod({ label, segment, value }: DurationMention): boolean {
   if (isTooLong || includesKind(label.preceding.slice(0, 1), 'within', 'term')) return false;
   const subject = getSubject(label);
   if (subject === 'unrelated') return false;
-  return subject === 'notice' || includesKind(label.following, 'notice') || (hasKeyword(segment, 'date', 'notice') && includesKind(label.following, 'end'));
+  return (
+    subject === 'notice' ||
+    includesKind(label.following, 'notice') ||
+    (hasKeyword(segment, 'date', 'notice') && includesKind(label.following, 'end'))
+  );
 }
 
 /** Returns the stated last day to give notice, or else the notice period. */
 export function findNotice({ dates, durations }: AnalyzedDocument): Notice | null {
-  const lastDay = dates.find(({ role, date, label }) => role === 'notice' && date && includesKind(label.preceding, 'until'))?.date;
+  const lastDay = dates.find(
+    ({ role, date, label }) => role === 'notice' && date && includesKind(label.preceding, 'until'),
+  )?.date;
   if (lastDay) return { lastDay };
   const period = durations.find(isNoticePeriod)?.value;
   return period ? { period } : null;
 }
 
 /** Returns the last day to give notice, or `expiryDate` if there is no such day or it precedes `today`. */
-export function getExpiryDeadlineDate(expiryDate: CalendarDate, notice: Notice | null, today: CalendarDate): CalendarDate {
+export function getExpiryDeadlineDate(
+  expiryDate: CalendarDate,
+  notice: Notice | null,
+  today: CalendarDate,
+): CalendarDate {
   if (notice === null) return expiryDate;
-  const lastDay = 'lastDay' in notice ? notice.lastDay : addDuration(expiryDate, { ...notice.period, count: -notice.period.count });
+  const lastDay =
+    'lastDay' in notice
+      ? notice.lastDay
+      : addDuration(expiryDate, { ...notice.period, count: -notice.period.count });
   return lastDay >= today && lastDay < expiryDate ? lastDay : expiryDate;
 }

@@ -16,7 +16,8 @@ interface ScoredName {
 const LEADING_PAGE_COUNT = 2;
 /** Bounds the comparisons of names with each other and with the text. */
 const MAX_NAME_COUNT = 16;
-const DOMAIN_PATTERN = /(?:@|www\.)([a-z\d-]{3,40})\.|\b([a-z\d-]{3,40})\.(?:com|co|org|net|de|fr|es|it|nl|ch|at|be)\b/gi;
+const DOMAIN_PATTERN =
+  /(?:@|www\.)([a-z\d-]{3,40})\.|\b([a-z\d-]{3,40})\.(?:com|co|org|net|de|fr|es|it|nl|ch|at|be)\b/gi;
 
 /** True if the words of one name include those of the other, as a legal name includes its brand. */
 export function areRelatedNames(first: string, second: string): boolean {
@@ -29,7 +30,9 @@ function scoreNames(segments: Segment[]): ScoredName[] {
   const names = segments.flatMap(findNames).map((name) => ({ name, key: toSenderKey(name.value) }));
   const recipientKeys = new Set(names.filter(({ name }) => isRecipient(name)).map(({ key }) => key));
   const greetedWords = new Set(
-    segments.filter((segment) => hasKeyword(segment, 'party', 'greeting')).flatMap(({ text }) => listNameWords(text).slice(0, 5)),
+    segments
+      .filter((segment) => hasKeyword(segment, 'party', 'greeting'))
+      .flatMap(({ text }) => listNameWords(text).slice(0, 5)),
   );
   const bestByKey = new Map<string, ScoredName>();
   let rank = 0;
@@ -44,20 +47,31 @@ function scoreNames(segments: Segment[]): ScoredName[] {
 }
 
 function listDomainKeys(segments: Segment[]): string[] {
-  const domains = segments.flatMap(({ text }) => Array.from(text.matchAll(DOMAIN_PATTERN), (match) => match[1] ?? match[2] ?? ''));
+  const domains = segments.flatMap(({ text }) =>
+    Array.from(text.matchAll(DOMAIN_PATTERN), (match) => match[1] ?? match[2] ?? ''),
+  );
   return [...new Set(domains)].map(toSenderKey);
 }
 
-export function findSenderCandidates(document: AnalyzedDocument, knownSenders: string[]): Candidate<string>[] {
+export function findSenderCandidates(
+  document: AnalyzedDocument,
+  knownSenders: string[],
+): Candidate<string>[] {
   const lastPageIndex = document.segments.at(-1)?.cell.pageIndex;
-  const segments = document.segments.filter(({ cell }) => cell.pageIndex < LEADING_PAGE_COUNT || cell.pageIndex === lastPageIndex);
+  const segments = document.segments.filter(
+    ({ cell }) => cell.pageIndex < LEADING_PAGE_COUNT || cell.pageIndex === lastPageIndex,
+  );
   const segmentKeys = segments.map(({ text }) => toSenderKey(text));
   const domainKeys = listDomainKeys(segments);
   const knownSenderByKey = new Map(knownSenders.map((sender) => [toSenderKey(sender), sender]));
   const names = scoreNames(segments).map(({ name, key, score }) => {
-    const mentionCount = key.length > 3 ? segmentKeys.filter((segmentKey) => segmentKey.includes(key)).length : 0;
-    const hasDomain = domainKeys.some((domain) => key.startsWith(domain) || (key.length > 3 && domain.includes(key)));
-    const support = (mentionCount > 1 ? 0.14 : 0) + (hasDomain ? 0.22 : 0) + (knownSenderByKey.has(key) ? 0.35 : 0);
+    const mentionCount =
+      key.length > 3 ? segmentKeys.filter((segmentKey) => segmentKey.includes(key)).length : 0;
+    const hasDomain = domainKeys.some(
+      (domain) => key.startsWith(domain) || (key.length > 3 && domain.includes(key)),
+    );
+    const support =
+      (mentionCount > 1 ? 0.14 : 0) + (hasDomain ? 0.22 : 0) + (knownSenderByKey.has(key) ? 0.35 : 0);
     return { name, key, score: score + support };
   });
   return names.map(({ name, key, score }) => {

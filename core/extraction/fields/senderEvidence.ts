@@ -12,7 +12,11 @@ const MAX_LABEL_GAP = 7;
 function isAddress(segment: Segment, start = 0): boolean {
   const text = segment.text.slice(start);
   const hasStreet = getKeywords(segment, 'party', 'street').some((street) => street.start >= start);
-  return POSTCODE_PATTERN.test(text) || (hasStreet && /\d/.test(text)) || /^\d{1,5}[a-z]?,? \p{Lu}\p{L}+ \p{Lu}/u.test(text);
+  return (
+    POSTCODE_PATTERN.test(text) ||
+    (hasStreet && /\d/.test(text)) ||
+    /^\d{1,5}[a-z]?,? \p{Lu}\p{L}+ \p{Lu}/u.test(text)
+  );
 }
 
 function isLabelCell(segment: Segment | undefined, kind: Kind<'party'>): boolean {
@@ -26,7 +30,8 @@ function isLabelCell(segment: Segment | undefined, kind: Kind<'party'>): boolean
 /** True if a label of `kind` precedes the name, follows it in brackets, or is in the cell to its left or above. */
 export function hasPartyLabel({ segment, start, end }: NameMention, kind: Kind<'party'>): boolean {
   const isInline = getKeywords(segment, 'party', kind).some((label) => {
-    if (label.start >= end) return /^\.?,? \(["“]?(\p{L}{2,3} ["“]?)?$/u.test(segment.text.slice(end, label.start));
+    if (label.start >= end)
+      return /^\.?,? \(["“]?(\p{L}{2,3} ["“]?)?$/u.test(segment.text.slice(end, label.start));
     const isPreposition = label.end - label.start <= 4 && label.start > 0;
     return label.end <= start && start - label.end <= MAX_LABEL_GAP && !isPreposition;
   });
@@ -44,8 +49,11 @@ export function isOrganisation(name: NameMention): boolean {
 export function isRecipient(name: NameMention): boolean {
   const { segment, start } = name;
   const { above } = segment;
-  const isBelowHonorific = start === 0 && !!above && countWords(above) <= 2 && hasKeyword(above, 'party', 'honorific');
-  const hasHonorific = getKeywords(segment, 'party', 'honorific').some((honorific) => honorific.start === start);
+  const isBelowHonorific =
+    start === 0 && !!above && countWords(above) <= 2 && hasKeyword(above, 'party', 'honorific');
+  const hasHonorific = getKeywords(segment, 'party', 'honorific').some(
+    (honorific) => honorific.start === start,
+  );
   return hasPartyLabel(name, 'recipientLabel') || isBelowHonorific || (hasHonorific && !name.hasLegalForm);
 }
 
@@ -57,7 +65,10 @@ export function isStandalone(name: NameMention): boolean {
   const rest = segment.text.slice(end);
   const isStreet = containsKeyword(name, 'street') && !isOrganisation(name);
   if (isStreet || /\d/.test(segment.text.slice(0, start))) return false;
-  return /^\W{0,4}$|^ [-–—·•(]/.test(rest) || (segment.text[end - 1] === ',' && !/^ [A-Z]{2}\b/.test(rest) && isAddress(segment, end));
+  return (
+    /^\W{0,4}$|^ [-–—·•(]/.test(rest) ||
+    (segment.text[end - 1] === ',' && !/^ [A-Z]{2}\b/.test(rest) && isAddress(segment, end))
+  );
 }
 
 /** Scores what the position and the neighbours of one mention say. `rank` counts the standalone names before it. */

@@ -1,6 +1,7 @@
 import type { Mention, Segment } from '../layout/segments';
 import { countWords, getKeywords, hasKeyword } from '../text/keywords';
 import { containsSpan, overlapsSpan, type Span } from '../text/tokens';
+import { findLegalForms } from './legalForms';
 
 export interface NameMention extends Mention<string> {
   hasLegalForm: boolean;
@@ -16,25 +17,11 @@ const LOWER_CASE_WORD_PATTERN = /^\p{Ll}[\p{L}-]+,?$/u;
 const CLAUSE_END_PATTERN = /[,;:!?]$/;
 
 function splitWords({ text }: Segment): Word[] {
-  return Array.from(text.matchAll(/\S+/g), ({ 0: word, index }) => ({ text: word, start: index, end: index + word.length }));
-}
-
-/** Returns the legal forms of `segment`, with "GmbH & Co. KG" as one span. */
-export function findLegalForms(segment: Pick<Segment, 'text' | 'tokens' | 'keywords'>): Span[] {
-  const { text } = segment;
-  const forms: (Span & { isAmbiguous: boolean })[] = [];
-  for (const { kind, start, end } of getKeywords(segment, 'party', 'legalForm', 'ambiguousLegalForm')) {
-    const isAmbiguous = kind === 'ambiguousLegalForm';
-    if (/['’@./-]/.test(text.charAt(start - 1)) && !forms.some((form) => form.end === start - 1)) continue;
-    if (isAmbiguous && !/\p{Lu}/u.test(text.slice(start, end))) continue;
-    const previous = forms.at(-1);
-    if (previous && /^[ .,&+(]{0,4}(\(\w{1,3}\) )?$/.test(text.slice(previous.end, start)))
-      Object.assign(previous, { end, isAmbiguous: false });
-    else forms.push({ start, end, isAmbiguous });
-  }
-  const isOrdinaryWord = ({ start, end }: Span) =>
-    end - start > 2 && /^\.? (\p{Lu}|no\b|n[uo]mber|reg)|^\.?:/u.test(text.slice(end, end + 8));
-  return forms.filter((form) => !form.isAmbiguous || !isOrdinaryWord(form));
+  return Array.from(text.matchAll(/\S+/g), ({ 0: word, index }) => ({
+    text: word,
+    start: index,
+    end: index + word.length,
+  }));
 }
 
 /** Decides which words of one segment can be part of a name. */
@@ -42,21 +29,39 @@ function createWordTests(segment: Segment) {
   const organisations = getKeywords(segment, 'party', 'organisation');
   const connectors = getKeywords(segment, 'grammar', 'nameConnector');
   const stopWords = [
-    ...getKeywords(segment, 'party', 'notName', 'issuerLabel', 'recipientLabel', 'thirdPartyLabel', 'greeting', 'closing'),
-    ...getKeywords(segment, 'heading').filter((heading) => !organisations.some((other) => overlapsSpan(other, heading))),
+    ...getKeywords(
+      segment,
+      'party',
+      'notName',
+      'issuerLabel',
+      'recipientLabel',
+      'thirdPartyLabel',
+      'greeting',
+      'closing',
+    ),
+    ...getKeywords(segment, 'heading').filter(
+      (heading) => !organisations.some((other) => overlapsSpan(other, heading)),
+    ),
   ];
-  const isConnector = (word: Word) => connectors.some(({ start, end }) => start === word.start && end === word.end);
+  const isConnector = (word: Word) =>
+    connectors.some(({ start, end }) => start === word.start && end === word.end);
   const isStopWord = (word: Word) =>
-    stopWords.some((stopWord) => overlapsSpan(stopWord, word) && stopWord.start <= word.start + 1) || word.text.includes('@');
+    stopWords.some((stopWord) => overlapsSpan(stopWord, word) && stopWord.start <= word.start + 1) ||
+    word.text.includes('@');
   const isNameWord = (word: Word, allowsLowerCase: boolean) =>
     !isStopWord(word) &&
-    (NAME_WORD_PATTERN.test(word.text) || isConnector(word) || (allowsLowerCase && LOWER_CASE_WORD_PATTERN.test(word.text))) &&
+    (NAME_WORD_PATTERN.test(word.text) ||
+      isConnector(word) ||
+      (allowsLowerCase && LOWER_CASE_WORD_PATTERN.test(word.text))) &&
     !/\d{3}/.test(word.text);
   return { isConnector, isNameWord };
 }
 
 function createMention(segment: Segment, start: number, end: number, hasLegalForm: boolean): NameMention {
-  const keepsFullStop = hasLegalForm && /(\.\p{L}|Inc|Co|Corp)$/u.test(segment.text.slice(start, end)) && segment.text[end] === '.';
+  const keepsFullStop =
+    hasLegalForm &&
+    /(\.\p{L}|Inc|Co|Corp)$/u.test(segment.text.slice(start, end)) &&
+    segment.text[end] === '.';
   const value = segment.text.slice(start, keepsFullStop ? end + 1 : end);
   return { segment, start, end, hasLegalForm, value: hasLegalForm ? value : value.replace(/[,;:.!]+$/, '') };
 }
@@ -66,10 +71,13 @@ function prependWrappedLine(name: NameMention, form: Span): NameMention[] {
   const { segment, start } = name;
   const ownWordCount = countWords(segment, start, form.start);
   const isFragment =
-    name.value.startsWith('&') || ownWordCount === 0 || (ownWordCount === 1 && hasKeyword(segment, 'party', 'organisation') && /^\p{Lu}+ /u.test(name.value));
+    name.value.startsWith('&') ||
+    ownWordCount === 0 ||
+    (ownWordCount === 1 && hasKeyword(segment, 'party', 'organisation') && /^\p{Lu}+ /u.test(name.value));
   if (!isFragment) return [name];
   const { above } = segment;
-  const isContinuation = start === 0 && above && segment.rowIndex < 6 && /^[\p{L} '’&.-]{3,50}$/u.test(above.text);
+  const isContinuation =
+    start === 0 && above && segment.rowIndex < 6 && /^[\p{L} '’&.-]{3,50}$/u.test(above.text);
   if (isContinuation) return [{ ...name, value: `${above.text} ${name.value}` }];
   return ownWordCount === 0 ? [] : [name];
 }
@@ -83,12 +91,20 @@ export function findNames(segment: Segment): NameMention[] {
   const legalNames = findLegalForms(segment).flatMap((form) => {
     const formIndex = words.findIndex((word) => word.end > form.start);
     let first = formIndex;
-    for (let word = words[first - 1]; word && formIndex - first < MAX_NAME_WORD_COUNT; word = words[--first - 1]) {
-      const endsClause = CLAUSE_END_PATTERN.test(word.text) && !(first === formIndex && word.text.endsWith(','));
+    for (
+      let word = words[first - 1];
+      word && formIndex - first < MAX_NAME_WORD_COUNT;
+      word = words[--first - 1]
+    ) {
+      const endsClause =
+        CLAUSE_END_PATTERN.test(word.text) && !(first === formIndex && word.text.endsWith(','));
       if (endsClause || !isNameWord(word, !segment.isProse && formIndex <= 3)) break;
     }
     while (first < formIndex && isEdgeFiller(words[first])) first++;
-    return prependWrappedLine(createMention(segment, words[first]?.start ?? form.start, form.end, true), form);
+    return prependWrappedLine(
+      createMention(segment, words[first]?.start ?? form.start, form.end, true),
+      form,
+    );
   });
 
   const labelEnds = getKeywords(segment, 'party', 'issuerLabel').map(({ end }) => end);

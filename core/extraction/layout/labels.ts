@@ -44,7 +44,11 @@ function readBackwards<G extends Group>(source: Segment, group: G, end: number, 
   return { source, preceding, wordCount: countWords(source, span.start, span.end) };
 }
 
-function findLeftLabel<G extends Group>(segment: Segment, group: G, index: MentionIndex): PrecedingLabel<G> | null {
+function findLeftLabel<G extends Group>(
+  segment: Segment,
+  group: G,
+  index: MentionIndex,
+): PrecedingLabel<G> | null {
   let source = segment.left;
   for (let count = 0; source && count < MAX_LEFT_CELL_COUNT; count++, source = source.left) {
     const label = readBackwards(source, group, source.text.length, index);
@@ -62,9 +66,15 @@ function getCentreX(segment: Segment, { start, end }: Span): number {
 }
 
 /** Selects the value's own keyword from a header row that arrived as one line. */
-function selectColumnKeyword<G extends Group>(mention: Mention<unknown>, header: Segment, group: G, values: Span[]) {
+function selectColumnKeyword<G extends Group>(
+  mention: Mention<unknown>,
+  header: Segment,
+  group: G,
+  values: Span[],
+) {
   const keywords = getKeywords(header, group);
-  const getDistance = (keyword: Span) => Math.abs(getCentreX(header, keyword) - getCentreX(mention.segment, mention));
+  const getDistance = (keyword: Span) =>
+    Math.abs(getCentreX(header, keyword) - getCentreX(mention.segment, mention));
   const keyword =
     keywords.length === values.length
       ? keywords[values.indexOf(mention)]
@@ -83,7 +93,8 @@ function findLabelAbove<G extends Group>(
   if (source.right && index.has(source.right) && !segment.right) return null;
   const label = readBackwards(source, group, source.text.length, index);
   const isJoinedRow =
-    label.wordCount >= MIN_JOINED_HEADER_WORD_COUNT && segment.text.length > 1.8 * (mention.end - mention.start);
+    label.wordCount >= MIN_JOINED_HEADER_WORD_COUNT &&
+    segment.text.length > 1.8 * (mention.end - mention.start);
   const preceding = isJoinedRow
     ? selectColumnKeyword(mention, source, group, index.get(segment) ?? [])
     : label.preceding;
@@ -96,7 +107,8 @@ export function labelMentions<M extends Mention<unknown>, G extends Group>(
   group: G,
 ): (M & { label: Label<G> })[] {
   const index: MentionIndex = new Map();
-  for (const mention of mentions) index.set(mention.segment, [...(index.get(mention.segment) ?? []), mention]);
+  for (const mention of mentions)
+    index.set(mention.segment, [...(index.get(mention.segment) ?? []), mention]);
   return mentions.map((mention) => {
     const { segment, start, end } = mention;
     const nextStart = index.get(segment)?.find((other) => other.start >= end)?.start ?? segment.text.length;
@@ -105,7 +117,9 @@ export function labelMentions<M extends Mention<unknown>, G extends Group>(
     const isBare = !segment.isProse && inline.wordCount <= MAX_OWN_WORD_COUNT;
     const isLabelled = inline.preceding.some((keyword) => !PREPOSITION_KINDS.includes(keyword.kind));
     const outer =
-      isBare && !isLabelled ? (findLeftLabel(segment, group, index) ?? findLabelAbove(mention, group, index)) : null;
+      isBare && !isLabelled
+        ? (findLeftLabel(segment, group, index) ?? findLabelAbove(mention, group, index))
+        : null;
     const label = outer ? { ...outer, preceding: [...inline.preceding, ...outer.preceding] } : inline;
     return { ...mention, label: { ...label, following } };
   });

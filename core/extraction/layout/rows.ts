@@ -54,7 +54,8 @@ export function buildRows(page: PageText, pageIndex: number): Cell[][] {
   const rows: [Cell, ...Cell[]][] = [];
   for (const cell of createCells(page, pageIndex).sort((first, second) => first.centreY - second.centreY)) {
     const row = rows.at(-1);
-    const isInRow = row && cell.centreY - row[0].centreY < (MAX_ROW_OFFSET * (cell.height + row[0].height)) / 2;
+    const isInRow =
+      row && cell.centreY - row[0].centreY < (MAX_ROW_OFFSET * (cell.height + row[0].height)) / 2;
     if (isInRow) row.push(cell);
     else rows.push([cell]);
   }

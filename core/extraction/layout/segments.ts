@@ -52,7 +52,8 @@ function createPositions(rows: Cell[][]): Map<Cell, Position> {
     row.forEach((cell, columnIndex) => {
       const above = findCellAbove(rows, rowIndex, cell);
       const upperParagraph = above && positions.get(above)?.paragraph;
-      const isContinuation = above && upperParagraph?.parts.at(-1)?.cell === above && isWrappedLine(above, cell);
+      const isContinuation =
+        above && upperParagraph?.parts.at(-1)?.cell === above && isWrappedLine(above, cell);
       const paragraph = isContinuation ? upperParagraph : { text: '', parts: [] };
       if (isContinuation) paragraph.text += ' ';
       paragraph.parts.push({ cell, offset: paragraph.text.length });
@@ -93,7 +94,8 @@ function buildPageSegments(page: PageText, pageIndex: number): Segment[] {
         rowIndex,
         rowFraction: rowIndex / Math.max(1, rows.length - 1),
         isProse:
-          countWords(sentence) >= MIN_PROSE_WORD_COUNT && getKeywords(sentence, 'grammar', 'commonWord').length >= 2,
+          countWords(sentence) >= MIN_PROSE_WORD_COUNT &&
+          getKeywords(sentence, 'grammar', 'commonWord').length >= 2,
       };
       if (sentenceIndex === 0) {
         segment.left = lastSegmentByCell.get(position.left);
@@ -115,7 +117,10 @@ export function buildSegments(pages: PageText[]): Segment[] {
 
 /** Returns the rectangle of `span`, up to the end of its first line. Characters count as equally wide. */
 export function getRegion({ segment, start, end }: Span & { segment: Segment }): PageRegion {
-  const { cell, offset } = segment.parts.findLast((part) => part.offset <= start) ?? { cell: segment.cell, offset: 0 };
+  const { cell, offset } = segment.parts.findLast((part) => part.offset <= start) ?? {
+    cell: segment.cell,
+    offset: 0,
+  };
   const { line, page, pageIndex } = cell;
   const characterWidth = line.width / line.text.length;
   const characterCount = Math.min(end - offset, line.text.length) - (start - offset);

@@ -26,7 +26,11 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   const lowerCaseWordCount = words.filter((word) => LOWER_CASE_WORD_PATTERN.test(word)).length;
   if (lowerCaseWordCount < 2) return false;
   if (LOWER_CASE_WORD_PATTERN.test(lower.text) || OPEN_ENDING_PATTERN.test(lastWord)) return true;
-  return words.length >= MIN_LONG_LINE_WORD_COUNT && lowerCaseWordCount >= 4 && !/^[^ ]+( [^ ]+)?:/.test(lower.text);
+  return (
+    words.length >= MIN_LONG_LINE_WORD_COUNT &&
+    lowerCaseWordCount >= 4 &&
+    !/^[^ ]+( [^ ]+)?:/.test(lower.text)
+  );
 }
 
 function endsSentence(word: string): boolean {

@@ -70,13 +70,18 @@ export function analyzeText(text: string): AnalyzedText {
     const compoundMatches = matchAffixes(token).filter(
       ({ entry }) => (keywords[entry.group]?.at(-1)?.end ?? 0) < token.end,
     );
-    for (const { entry, end } of compoundMatches) (keywords[entry.group] ??= []).push({ ...entry, start, end });
+    for (const { entry, end } of compoundMatches)
+      (keywords[entry.group] ??= []).push({ ...entry, start, end });
   });
   return { text, tokens, keywords };
 }
 
 /** Returns the keywords of `group`, limited to `kinds` if any are given. */
-export function getKeywords<G extends Group>(source: AnalyzedText, group: G, ...kinds: Kind<G>[]): Keyword<G>[] {
+export function getKeywords<G extends Group>(
+  source: AnalyzedText,
+  group: G,
+  ...kinds: Kind<G>[]
+): Keyword<G>[] {
   const keywords: Keyword<G>[] = source.keywords[group] ?? [];
   return kinds.length === 0 ? keywords : keywords.filter(({ kind }) => kinds.includes(kind));
 }
@@ -91,6 +96,7 @@ export function includesKind<G extends Group>(keywords: Keyword<G>[], ...kinds: 
 
 /** Counts the words of two or more letters between the offsets `start` and `end`. */
 export function countWords({ tokens }: AnalyzedText, start = 0, end = Infinity): number {
-  return tokens.filter((token) => !token.isNumber && token.key.length > 1 && token.start >= start && token.end <= end)
-    .length;
+  return tokens.filter(
+    (token) => !token.isNumber && token.key.length > 1 && token.start >= start && token.end <= end,
+  ).length;
 }

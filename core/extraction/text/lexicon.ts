@@ -58,7 +58,8 @@ function createLexicon(): Lexicon {
     for (const [group, phrasesByKind] of Object.entries(groups)) {
       for (const [kind, phrases] of Object.entries<string>(phrasesByKind)) {
         const spellings = phrases.split(',').flatMap((phrase) => [...listSpellings(phrase.trim())]);
-        for (const spelling of spellings.filter(Boolean)) addPhrase(lexicon, spelling, { group, kind, vocabulary });
+        for (const spelling of spellings.filter(Boolean))
+          addPhrase(lexicon, spelling, { group, kind, vocabulary });
       }
     }
   }

@@ -33,7 +33,9 @@ const MAX_TRAILING_DISTANCE = 36;
 
 function getKeywordRole(keywords: Keyword<'amount'>[]): AmountRole | undefined {
   const isInclusive = includesKind(keywords, 'inclusive');
-  const kinds = keywords.map(({ kind }) => kind).filter((kind) => !isInclusive || (kind !== 'tax' && kind !== 'subtotal'));
+  const kinds = keywords
+    .map(({ kind }) => kind)
+    .filter((kind) => !isInclusive || (kind !== 'tax' && kind !== 'subtotal'));
   const role = ROLE_PRECEDENCE.find((kind) => kinds.includes(kind));
   if (!isInclusive || !includesKind(keywords, 'tax')) return role;
   if (role === 'total' || (role === undefined && includesKind(keywords, 'subtotal'))) return 'grossTotal';
@@ -41,11 +43,16 @@ function getKeywordRole(keywords: Keyword<'amount'>[]): AmountRole | undefined {
 }
 
 function getRole({ label, segment, start, end }: Omit<AmountMention, 'role'>): AmountRole {
-  const preceding = label.preceding.filter((keyword) => !segment.isProse || start - keyword.end <= MAX_PROSE_DISTANCE);
+  const preceding = label.preceding.filter(
+    (keyword) => !segment.isProse || start - keyword.end <= MAX_PROSE_DISTANCE,
+  );
   const role = getKeywordRole(preceding);
   if (role !== undefined && role !== 'generic') return role;
-  const trailingRole = getKeywordRole(label.following.filter((keyword) => keyword.start - end <= MAX_TRAILING_DISTANCE));
-  const isTrailingLabel = trailingRole === 'payable' || trailingRole === 'recurring' || trailingRole === 'credit';
+  const trailingRole = getKeywordRole(
+    label.following.filter((keyword) => keyword.start - end <= MAX_TRAILING_DISTANCE),
+  );
+  const isTrailingLabel =
+    trailingRole === 'payable' || trailingRole === 'recurring' || trailingRole === 'credit';
   return isTrailingLabel ? trailingRole : (role ?? 'unlabelled');
 }
 

@@ -13,41 +13,54 @@ const NUMBER_PATTERN =
 const PREFIX_PATTERN = new RegExp(`([-−(])?(?:${MARKER_SOURCE}[ :]?)?([-−–])?$`);
 const SUFFIX_PATTERN = new RegExp(`^(-(?!\\w))?(?: ?${MARKER_SOURCE}(?! ?\\d))?( ?CR\\b)?`);
 const STANDALONE_MARKER_PATTERN = new RegExp(`^${MARKER_SOURCE}$`);
-const QUANTITY_UNIT_PATTERN = /^ ?(%|(kwh|kg|km|m[²³23]|l|ml|lb|gb|mb|ct|p|h|hrs|std|uhr|am|pm|x)(?![\p{L}\d]))/iu;
+const QUANTITY_UNIT_PATTERN =
+  /^ ?(%|(kwh|kg|km|m[²³23]|l|ml|lb|gb|mb|ct|p|h|hrs|std|uhr|am|pm|x)(?![\p{L}\d]))/iu;
 const AFFIX_LENGTH = 8;
 
 function findSegmentAmounts(segment: Segment, resolveCurrency: (marker?: string) => string): AmountValue[] {
   const { text } = segment;
-  return Array.from(text.matchAll(NUMBER_PATTERN)).flatMap(({ 0: number, 1: whole = '', 2: cents, 3: dash, index }) => {
-    const textAfter = text.slice(index + number.length, index + number.length + AFFIX_LENGTH);
-    const textBefore = text.slice(Math.max(0, index - AFFIX_LENGTH), index);
-    const [prefix = '', outerSign, leadingMarker, innerSign] = PREFIX_PATTERN.exec(textBefore) ?? [];
-    const [suffix = '', trailingSign, trailingMarker, creditMark] = SUFFIX_PATTERN.exec(textAfter) ?? [];
-    const leftMarker = index === 0 ? STANDALONE_MARKER_PATTERN.exec(segment.left?.text ?? '')?.[1] : undefined;
-    const marker = leadingMarker ?? trailingMarker ?? leftMarker ?? (number.includes('€') ? '€' : undefined);
-    if (marker === undefined && (!(cents ?? dash) || QUANTITY_UNIT_PATTERN.test(textAfter))) return [];
-    const currency = resolveCurrency(marker);
-    const units = Number(`${whole.replace(/\D/g, '')}.${cents ?? 0}`);
-    const magnitude = Math.round(units * 10 ** getDecimalCount(currency));
-    const isBracketed = outerSign === '(' && textAfter[suffix.length] === ')' && index === prefix.length;
-    const hasMinus = (outerSign && outerSign !== '(') || innerSign || trailingSign || creditMark;
-    return [
-      {
-        segment,
-        start: index - prefix.length,
-        end: index + number.length + suffix.length,
-        value: { amountMinor: (hasMinus || isBracketed) && magnitude > 0 ? -magnitude : magnitude, currency },
-        hasCurrencyMarker: marker !== undefined,
-      },
-    ];
-  });
+  return Array.from(text.matchAll(NUMBER_PATTERN)).flatMap(
+    ({ 0: number, 1: whole = '', 2: cents, 3: dash, index }) => {
+      const textAfter = text.slice(index + number.length, index + number.length + AFFIX_LENGTH);
+      const textBefore = text.slice(Math.max(0, index - AFFIX_LENGTH), index);
+      const [prefix = '', outerSign, leadingMarker, innerSign] = PREFIX_PATTERN.exec(textBefore) ?? [];
+      const [suffix = '', trailingSign, trailingMarker, creditMark] = SUFFIX_PATTERN.exec(textAfter) ?? [];
+      const leftMarker =
+        index === 0 ? STANDALONE_MARKER_PATTERN.exec(segment.left?.text ?? '')?.[1] : undefined;
+      const marker =
+        leadingMarker ?? trailingMarker ?? leftMarker ?? (number.includes('€') ? '€' : undefined);
+      if (marker === undefined && (!(cents ?? dash) || QUANTITY_UNIT_PATTERN.test(textAfter))) return [];
+      const currency = resolveCurrency(marker);
+      const units = Number(`${whole.replace(/\D/g, '')}.${cents ?? 0}`);
+      const magnitude = Math.round(units * 10 ** getDecimalCount(currency));
+      const isBracketed = outerSign === '(' && textAfter[suffix.length] === ')' && index === prefix.length;
+      const hasMinus = (outerSign && outerSign !== '(') || innerSign || trailingSign || creditMark;
+      return [
+        {
+          segment,
+          start: index - prefix.length,
+          end: index + number.length + suffix.length,
+          value: {
+            amountMinor: (hasMinus || isBracketed) && magnitude > 0 ? -magnitude : magnitude,
+            currency,
+          },
+          hasCurrencyMarker: marker !== undefined,
+        },
+      ];
+    },
+  );
 }
 
 /** Returns the numbers that have two decimals or a currency marker and are not part of one of `dates`. */
-export function findAmounts(segments: Segment[], dates: Mention<unknown>[], defaultCurrency: string): AmountValue[] {
+export function findAmounts(
+  segments: Segment[],
+  dates: Mention<unknown>[],
+  defaultCurrency: string,
+): AmountValue[] {
   const resolveCurrency = createCurrencyResolver(segments, defaultCurrency);
   const datesBySegment = new Map<Segment, Mention<unknown>[]>();
-  for (const date of dates) datesBySegment.set(date.segment, [...(datesBySegment.get(date.segment) ?? []), date]);
+  for (const date of dates)
+    datesBySegment.set(date.segment, [...(datesBySegment.get(date.segment) ?? []), date]);
   return segments.flatMap((segment) =>
     findSegmentAmounts(segment, resolveCurrency).filter(
       (amount) => !datesBySegment.get(segment)?.some((date) => overlapsSpan(date, amount)),

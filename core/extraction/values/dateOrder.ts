@@ -20,7 +20,10 @@ function isDayFirstLanguage(segments: Segment[]): boolean {
  */
 export function isDayFirstDocument(segments: Segment[], dates: DateParts[], locale: string): boolean {
   const numericDates = dates.filter(({ separator, year }) => separator !== null && year !== null);
-  const balance = numericDates.reduce((sum, { day, month }) => sum + Number(day > 12) - Number(month > 12), 0);
+  const balance = numericDates.reduce(
+    (sum, { day, month }) => sum + Number(day > 12) - Number(month > 12),
+    0,
+  );
   if (balance !== 0) return balance > 0;
   if (numericDates.some(({ separator }) => separator === '.') || isDayFirstLanguage(segments)) return true;
   const hasUsAddress = segments.some(({ text }) => US_ADDRESS_PATTERN.test(text));

@@ -48,10 +48,12 @@ function getPreposition({ label, start }: LabelledDate): Kind<'date'> | undefine
 }
 
 function isRange(first?: Mention<DateParts>, second?: Mention<DateParts>): boolean {
-  if (!first || !second || first.segment !== second.segment || second.start - first.end > MAX_RANGE_GAP) return false;
+  if (!first || !second || first.segment !== second.segment || second.start - first.end > MAX_RANGE_GAP)
+    return false;
   const { segment } = first;
   if (/^\.? ?[-–—] ?$/.test(segment.text.slice(first.end, second.start))) return true;
-  const isBetween = ({ start, end }: { start: number; end: number }) => start >= first.end && end <= second.start;
+  const isBetween = ({ start, end }: { start: number; end: number }) =>
+    start >= first.end && end <= second.start;
   return (
     getKeywords(segment, 'grammar', 'range').some(isBetween) &&
     countWords(segment, first.end, second.start) <= 4 &&
@@ -75,7 +77,8 @@ function getRole(mention: LabelledDate): DateRole {
   const hasOwnLabel = includesKind(label.preceding, 'generic') && !segment.isProse;
   const subject = getSubject(hasOwnLabel ? { ...label, following: [] } : label);
   if (preposition === 'after') return 'unrelated';
-  if (preposition === 'dated' && !['due', 'debit', 'end'].includes(subject ?? '')) return getDatedRole(mention);
+  if (preposition === 'dated' && !['due', 'debit', 'end'].includes(subject ?? ''))
+    return getDatedRole(mention);
   if (includesKind(label.preceding, 'next')) {
     if (includesKind(label.preceding, 'inspection')) return 'nextInspection';
     if (subject !== 'debit' && subject !== 'end' && subject !== 'due') return 'unrelated';
@@ -117,16 +120,26 @@ export function resolveDate({ value, isDayFirst }: Pick<DateMention, 'value' | '
 /** Returns every date of the document with the role that its label gives it. */
 export function findDateMentions(segments: Segment[], locale: string): DateMention[] {
   const mentions = labelMentions(segments.flatMap(findDates), 'date');
-  const isDayFirst = isDayFirstDocument(segments, mentions.map(({ value }) => value), locale);
+  const isDayFirst = isDayFirstDocument(
+    segments,
+    mentions.map(({ value }) => value),
+    locale,
+  );
   return mentions.map((mention, index) => {
     const { value } = mention;
     const previous = mentions[index - 1];
     const date = value.year === null ? null : resolveDate({ value, isDayFirst }, value.year);
     if (previous && isRange(previous, mention)) {
       const subject = getSubject({ ...previous.label, following: [] });
-      const role = subject === 'term' || subject === 'warranty' ? 'end' : subject === 'payment' ? 'due' : 'periodEnd';
+      const role =
+        subject === 'term' || subject === 'warranty' ? 'end' : subject === 'payment' ? 'due' : 'periodEnd';
       return { ...mention, label: previous.label, isDayFirst, date, role };
     }
-    return { ...mention, isDayFirst, date, role: isRange(mention, mentions[index + 1]) ? 'start' : getRole(mention) };
+    return {
+      ...mention,
+      isDayFirst,
+      date,
+      role: isRange(mention, mentions[index + 1]) ? 'start' : getRole(mention),
+    };
   });
 }

@@ -26,7 +26,11 @@ function parseYear(digits: string): number {
   return year + (year < TWO_DIGIT_YEAR_PIVOT ? 2000 : 1900);
 }
 
-function matchDates(segment: Segment, pattern: RegExp, parse: (groups: string[]) => DateParts): Mention<DateParts>[] {
+function matchDates(
+  segment: Segment,
+  pattern: RegExp,
+  parse: (groups: string[]) => DateParts,
+): Mention<DateParts>[] {
   return Array.from(segment.text.matchAll(pattern), ({ 0: text, index, ...groups }) => ({
     segment,
     start: index,
@@ -51,7 +55,8 @@ function findAdjacentNumber(segment: Segment, index: number, step: 1 | -1): numb
   for (let current = index; ; current += step) {
     const [token, next] = [tokens[current], tokens[current + step]];
     if (!token || !next) return -1;
-    if (!GAP_PATTERN.test(step > 0 ? text.slice(token.end, next.start) : text.slice(next.end, token.start))) return -1;
+    if (!GAP_PATTERN.test(step > 0 ? text.slice(token.end, next.start) : text.slice(next.end, token.start)))
+      return -1;
     if (next.isNumber) return current + step;
     if (!fillers.some(({ start }) => start === next.start)) return -1;
   }
@@ -70,7 +75,12 @@ function parseNamedDate(segment: Segment, month: Keyword<'month'>): Mention<Date
     segment,
     start: Math.min(day.start, month.start),
     end: Math.max(day.end, month.end, year?.end ?? 0),
-    value: { day: Number(day.key), month: Number(month.kind), year: year ? parseYear(year.key) : null, separator: null },
+    value: {
+      day: Number(day.key),
+      month: Number(month.kind),
+      year: year ? parseYear(year.key) : null,
+      separator: null,
+    },
   });
   if (isDay(after) && isYear(last)) return [createMention(after, last)];
   if (isDay(before)) {
@@ -85,7 +95,8 @@ function isAfterDateKeyword({ segment, start }: Mention<DateParts>): boolean {
   const source = start === 0 ? segment.left : segment;
   const end = start === 0 ? (source?.text.length ?? 0) : start;
   const isAmountLabel = (keywordEnd: number) =>
-    !!source && getKeywords(source, 'amount').some((other) => other.end === keywordEnd && other.kind !== 'generic');
+    !!source &&
+    getKeywords(source, 'amount').some((other) => other.end === keywordEnd && other.kind !== 'generic');
   return (
     !!source &&
     getKeywords(source, 'date', 'due', 'until', 'on').some(
@@ -102,7 +113,9 @@ const LEAP_YEAR = 2000;
 
 function isExistingDate({ value }: Mention<DateParts>): boolean {
   const year = value.year ?? LEAP_YEAR;
-  return toDate(value, year, true) !== null || (value.separator !== null && toDate(value, year, false) !== null);
+  return (
+    toDate(value, year, true) !== null || (value.separator !== null && toDate(value, year, false) !== null)
+  );
 }
 
 /** Returns the dates of `segment` in text order. */

@@ -17,7 +17,8 @@ function findUnitDurations(segment: Segment): Mention<Duration>[] {
   return getKeywords(segment, 'unit').flatMap(({ kind: unit, start, end }) => {
     if (unit === 'endOfMonth') return [];
     const digits = COUNT_PATTERN.exec(segment.text.slice(Math.max(0, start - 7), start));
-    if (digits) return [{ segment, start: start - digits[0].length, end, value: { count: Number(digits[1]), unit } }];
+    if (digits)
+      return [{ segment, start: start - digits[0].length, end, value: { count: Number(digits[1]), unit } }];
     const word = getKeywords(segment, 'number').find((number) => number.end === start - 1);
     return word ? [{ segment, start: word.start, end, value: { count: Number(word.kind), unit } }] : [];
   });
@@ -28,7 +29,12 @@ function findDurations(segment: Segment): Mention<Duration>[] {
   for (const { end } of getKeywords(segment, 'date', 'net')) {
     const match = NET_COUNT_PATTERN.exec(segment.text.slice(end, end + 6));
     if (!match || durations.some(({ start }) => Math.abs(start - end) <= 1)) continue;
-    durations.push({ segment, start: end, end: end + match[0].length, value: { count: Number(match[1]), unit: 'day' } });
+    durations.push({
+      segment,
+      start: end,
+      end: end + match[0].length,
+      value: { count: Number(match[1]), unit: 'day' },
+    });
   }
   return durations.sort((first, second) => first.start - second.start);
 }
@@ -40,5 +46,7 @@ export function findDurationMentions(segments: Segment[]): DurationMention[] {
 /** A negative `count` subtracts. */
 export function addDuration(date: CalendarDate, { count, unit }: Duration): CalendarDate {
   const start = toLocalDate(date);
-  return toCalendarDate(unit === 'businessDay' ? addBusinessDays(start, count) : add(start, { [`${unit}s`]: count }));
+  return toCalendarDate(
+    unit === 'businessDay' ? addBusinessDays(start, count) : add(start, { [`${unit}s`]: count }),
+  );
 }
