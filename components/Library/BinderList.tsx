@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { DEADLINE_DATE_PREFIXES } from '@/components/Deadlines/deadlineLabels';
 import { Badge } from '@/components/ui/Badge';
 import { BinderIcon } from '@/components/ui/BinderMarks';
 import { ListCard } from '@/components/ui/Card';
@@ -19,7 +18,7 @@ function DueBadge({ deadline }: { deadline: NextDeadline }) {
   if (tone === 'neutral') return <Badge label={formatDate(deadline.at, 'dayMonth')} />;
   if (getCalendarDate(deadline.at) === today) return <Badge tone={tone} label="Today" />;
   const weekday = formatDate(deadline.at, 'weekday');
-  return <Badge tone={tone} label={`${DEADLINE_DATE_PREFIXES[deadline.kind]} ${weekday}`} />;
+  return <Badge tone={tone} label={deadline.kind === 'due' ? `Due ${weekday}` : weekday} />;
 }
 
 function formatContents({ totalDocumentCount, childCount }: BinderSummary): string {
