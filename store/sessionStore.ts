@@ -1,12 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import type { Archive } from '@/core/archive/Archive';
-import { eraseArchive } from '@/core/archive/eraseArchive';
+import { eraseArchive, isEraseInterrupted } from '@/core/archive/eraseArchive';
 import { openArchive } from '@/core/archive/openArchive';
 import { getSetting } from '@/core/database/settings';
-import { getUserMessage } from '@/core/errors';
+import { getUserMessage, UserFacingError } from '@/core/errors';
 import { DatabaseKeyError } from '@/core/ports/databaseDriver';
 import type { Services } from '@/core/ports/services';
 import { THEME_MODE_SETTING, type ThemeMode } from './appearanceStore';
+import { createLockStore } from './lockStore';
+import { getSharedStore } from './sharedStores';
 
 export type Session =
   | { status: 'opening' }
@@ -16,20 +18,37 @@ export type Session =
 
 export interface SessionState {
   session: Session;
+  /** Completes an interrupted erasure first. */
   open(): Promise<void>;
   /** Deletes all data and opens an empty archive. */
   eraseAndReopen(): Promise<void>;
 }
 
+async function closeAndErase(services: Services, archive?: Archive): Promise<void> {
+  try {
+    await archive?.database.close();
+    await eraseArchive(services);
+  } catch (error) {
+    throw new UserFacingError('eraseArchive failed', 'Not everything could be deleted. Please try again.', {
+      cause: error,
+    });
+  }
+}
+
+async function openSession(services: Services): Promise<Session> {
+  const archive = await openArchive(services);
+  const initialThemeMode = await getSetting(archive.database, THEME_MODE_SETTING);
+  await getSharedStore(archive, createLockStore).getState().loadSetting();
+  return { status: 'ready', archive, initialThemeMode };
+}
+
 export function createSessionStore(services: Services) {
   return createStore<SessionState>((set, get) => {
-    async function openAfter(prepare: () => unknown, failureMessage: string): Promise<void> {
+    async function openAfter(prepare: () => Promise<void>, failureMessage: string): Promise<void> {
       set({ session: { status: 'opening' } });
       try {
         await prepare();
-        const archive = await openArchive(services);
-        const initialThemeMode = await getSetting(archive.database, THEME_MODE_SETTING);
-        set({ session: { status: 'ready', archive, initialThemeMode } });
+        set({ session: await openSession(services) });
       } catch (error) {
         const message = getUserMessage(error, failureMessage);
         set({
@@ -41,13 +60,17 @@ export function createSessionStore(services: Services) {
     return {
       session: { status: 'opening' },
       open: () =>
-        openAfter(() => services.fileSystem.deletePlaintextFiles(), 'Nothing was changed. Please try again.'),
-      eraseAndReopen() {
+        openAfter(async () => {
+          if (await isEraseInterrupted(services)) await closeAndErase(services);
+          else services.fileSystem.deletePlaintextFiles();
+        }, 'Nothing was changed. Please try again.'),
+      async eraseAndReopen() {
         const { session } = get();
-        return openAfter(async () => {
-          if (session.status === 'ready') await session.archive.database.close();
-          await eraseArchive(services);
-        }, 'Not everything could be deleted. Please try again.');
+        if (session.status === 'opening') return;
+        await openAfter(
+          () => closeAndErase(services, session.status === 'ready' ? session.archive : undefined),
+          'Your data was deleted, but the app couldn’t start again. Please try again.',
+        );
       },
     };
   });

@@ -1,13 +1,34 @@
-import { pressControl } from '../server/previewActions';
+import { pressControl, waitForText } from '../server/previewActions';
 import type { ScreenshotFlow } from './screenshot';
 
 export const FLOWS: ScreenshotFlow[] = [
   {
     name: 'settings',
-    scenario: 'empty',
+    scenario: 'household,sender-rules',
     async run(page, capture) {
       await pressControl(page, 'Settings');
       await capture('main');
+      await page.getByText(/^Duefolio \d/).scrollIntoViewIfNeeded();
+      await capture('end');
+      await pressControl(page, 'Delete all data');
+      await capture('erase');
+      await pressControl(page, 'Cancel');
+      await pressControl(page, /^Sender rules/);
+      await capture('sender-rules');
+      await pressControl(page, /^Remove the rule/);
+      await capture('remove-rule');
+    },
+  },
+  {
+    name: 'settings',
+    scenario: 'licensed,android',
+    async run(page, capture) {
+      await pressControl(page, 'Settings');
+      await pressControl(page, /^App lock/, 'switch');
+      await capture('android-licensed');
+      await pressControl(page, /^Sender rules/);
+      await waitForText(page, 'No rules yet');
+      await capture('no-rules');
     },
   },
 ];
