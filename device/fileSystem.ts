@@ -2,7 +2,17 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileSystem } from '@/core/ports/fileSystem';
 
 const TEMPORARY_DIRECTORY_NAME = 'plaintext';
-const LIBRARY_CACHE_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+const LIBRARY_CACHE_DIRECTORY_NAMES = [
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  // Android only: copies of a share that was already taken, and the scanner's pages.
+  'expo-sharing',
+  'mlkit_docscan_ui_client',
+];
+const IOS_SCAN_FILE_NAME = /^DOCUMENT_SCAN_.*\.jpg$/;
+const IOS_INBOX_DIRECTORY_NAME = /-Inbox$/;
 
 function removeTrailingSlash(uri: string): string {
   return uri.replace(/\/$/, '');
@@ -14,6 +24,16 @@ function getEntry(uri: string): File | Directory {
 
 function deleteEntry(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+function deleteMatchingEntries(directory: Directory, namePattern: RegExp): void {
+  if (!directory.exists) return;
+  for (const entry of directory.list()) if (namePattern.test(entry.name)) entry.delete();
+}
+
+/** iOS copies a picked file to tmp/<bundle identifier>-Inbox before expo-document-picker copies it to the cache. */
+export function deleteDocumentPickerInbox(): void {
+  deleteMatchingEntries(new Directory(Paths.document.parentDirectory, 'tmp'), IOS_INBOX_DIRECTORY_NAME);
 }
 
 export const fileSystem: FileSystem = {
@@ -47,5 +67,7 @@ export const fileSystem: FileSystem = {
     for (const name of [TEMPORARY_DIRECTORY_NAME, ...LIBRARY_CACHE_DIRECTORY_NAMES]) {
       deleteEntry(new Directory(Paths.cache, name));
     }
+    deleteMatchingEntries(Paths.document, IOS_SCAN_FILE_NAME);
+    deleteDocumentPickerInbox();
   },
 };

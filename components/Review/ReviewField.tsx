@@ -1,62 +1,101 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import { FIELD_LABELS, formatField, type FieldValues } from '@/components/Fields/fieldLabels';
 import { FieldRow } from '@/components/Fields/FieldRow';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { BinderDot } from '@/components/ui/BinderMarks';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useFormatters } from '@/context/FormattersContext';
+import type { DraftReview } from '@/core/capture/draftReview';
+import { getFieldRegion, listAlternativeValues } from '@/core/capture/fieldCandidates';
 import { getFieldStatus, type ProposedFieldName } from '@/core/capture/fieldStatus';
-import type { ReviewData } from '@/store/reviewStore';
+import type { Proposal } from '@/core/capture/proposal';
+import { FieldStatusMark } from './FieldStatusMark';
+import { PageExcerpt } from './PageExcerpt';
 
-const STATUS_BADGES = {
-  confident: <Badge tone="accent" icon={Check} label="Sure" />,
-  uncertain: <Badge tone="warning" icon={CircleAlert} label="Check" />,
-  corrected: <Badge icon={Pencil} label="Edited" />,
-  empty: null,
-};
+function getFieldLabel(name: ProposedFieldName, { values, extraction }: Proposal): string {
+  if (name === 'binder' && values.binder.id === null) return 'New binder';
+  return name === 'expiryDate' && extraction.expiryKind === 'renewal'
+    ? 'Renewal deadline'
+    : FIELD_LABELS[name];
+}
+
+function getDueDateNote({ draft, proposal: { values, extraction } }: DraftReview): string | null {
+  if (values.dueDate !== null)
+    return extraction.isDirectDebit ? 'Paid by direct debit. It is marked done after this day.' : null;
+  return extraction.isDueDateMissing && !('dueDate' in draft.corrections)
+    ? 'Add the date to get a reminder.'
+    : null;
+}
 
 interface ReviewFieldProps {
   name: ProposedFieldName;
-  data: ReviewData;
+  review: DraftReview;
+  /** A focused field shows where its value was read, and the other values that were found. */
+  isFocused: boolean;
+  onFocusChange(isFocused: boolean): void;
   onEdit(): void;
+  onEnlarge(): void;
   onChange(changes: Partial<FieldValues>): void;
 }
 
-export function ReviewField({ name, data: { draft, proposal }, onEdit, onChange }: ReviewFieldProps) {
+export function ReviewField({
+  name,
+  review,
+  isFocused,
+  onFocusChange,
+  onEdit,
+  onEnlarge,
+  onChange,
+}: ReviewFieldProps) {
   const formatters = useFormatters();
-  const { values, extraction } = proposal;
+  const { draft, proposal } = review;
+  const { values } = proposal;
+  const label = getFieldLabel(name, proposal);
   const status = getFieldStatus(name, proposal, draft.corrections);
+  const region = getFieldRegion(name, proposal);
+  const page = region && draft.pages[region.pageIndex];
+  const alternativeValues = listAlternativeValues(name, proposal);
   const isSettled = status === 'confident' || status === 'corrected';
-  const alternativeCandidates = name === 'binder' || isSettled ? [] : extraction[name].alternativeCandidates;
-  const isNewBinder = name === 'binder' && values.binder.id === null;
+  const hasDetails = region !== null || (isSettled && alternativeValues.length > 0);
+  const note = name === 'dueDate' ? getDueDateNote(review) : null;
 
   return (
     <View>
-      <FieldRow
-        label={isNewBinder ? 'New binder' : FIELD_LABELS[name]}
-        valueText={formatField(name, values, formatters)}
-        emptyText={status === 'corrected' ? 'None' : 'Not found'}
-        leading={name === 'binder' && <BinderDot colour={values.binder.colour} />}
-        trailing={STATUS_BADGES[status]}
-        onPress={onEdit}
-      />
-      {alternativeCandidates.length > 0 && (
+      <View style={styles.header}>
+        <View style={styles.value}>
+          <FieldRow
+            label={label}
+            valueText={formatField(name, values, formatters)}
+            emptyText={status === 'corrected' ? 'None' : 'Not found'}
+            leading={name === 'binder' && <BinderDot colour={values.binder.colour} />}
+            onPress={onEdit}
+          />
+        </View>
+        <FieldStatusMark
+          fieldLabel={label}
+          status={status}
+          isExpanded={isFocused}
+          onToggle={hasDetails ? () => onFocusChange(!isFocused) : undefined}
+        />
+      </View>
+      {note && (
+        <AppText variant="secondary" color="secondaryText" style={styles.note}>
+          {note}
+        </AppText>
+      )}
+      {(isFocused || !isSettled) && alternativeValues.length > 0 && (
         <View style={styles.alternatives}>
           <ChipRow>
             <AppText variant="secondary" color="secondaryText">
               {values[name] === null ? 'Maybe' : 'Or'}
             </AppText>
-            {alternativeCandidates.map(({ value }) => {
-              const label = formatField(name, { ...values, [name]: value }, formatters, 'medium') ?? '';
+            {alternativeValues.map((value) => {
+              const valueText = formatField(name, { ...values, [name]: value }, formatters, 'medium') ?? '';
               return (
                 <Chip
-                  key={label}
-                  label={label}
-                  accessibilityLabel={`Use ${label}`}
+                  key={valueText}
+                  label={valueText}
+                  accessibilityLabel={`Use ${valueText}`}
                   onPress={() => onChange({ [name]: value })}
                 />
               );
@@ -64,10 +103,19 @@ export function ReviewField({ name, data: { draft, proposal }, onEdit, onChange 
           </ChipRow>
         </View>
       )}
+      {isFocused && page && (
+        <View style={styles.excerpt}>
+          <PageExcerpt page={page} region={region} onPress={onEnlarge} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row' },
+  value: { flex: 1 },
+  note: { marginTop: -6, paddingHorizontal: 16, paddingBottom: 10 },
   alternatives: { marginTop: -8, paddingHorizontal: 16, paddingBottom: 4 },
+  excerpt: { paddingHorizontal: 12, paddingBottom: 12 },
 });

@@ -1,30 +1,40 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { FieldEditor } from '@/components/Fields/FieldEditor';
-import type { FieldName } from '@/components/Fields/fieldLabels';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
+import { HeaderButton } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { CloseButton, Screen } from '@/components/ui/Screen';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { showErrorToast } from '@/components/ui/toasts';
+import { BackButton, CloseButton, Screen } from '@/components/ui/Screen';
+import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
+import { useAction } from '@/components/ui/useAction';
 import { useQueryStore } from '@/context/ArchiveContext';
 import { useFormatters } from '@/context/FormattersContext';
 import { useServices } from '@/context/ServicesContext';
-import type { Draft } from '@/core/capture/draft';
-import { listUncertainFields, PROPOSED_FIELD_NAMES } from '@/core/capture/fieldStatus';
+import { getReviewStatus, type DraftReview } from '@/core/capture/draftReview';
+import { listUncertainFields } from '@/core/capture/fieldStatus';
 import type { LocalDateTime } from '@/models/calendarDate';
-import { createReviewStore, type ReviewData } from '@/store/reviewStore';
-import { PageSummary } from './PageSummary';
-import { ReviewField } from './ReviewField';
+import { createReviewStore } from '@/store/reviewStore';
+import { LeaveDraftGuard } from './LeaveDraftGuard';
+import { ReviewForm } from './ReviewForm';
 import { useSaveAction } from './useSaveAction';
 
-function getSubtitle({ draft, proposal }: ReviewData): string {
-  const uncertainCount = listUncertainFields(proposal, draft.corrections).length;
-  return ['Ready to save', 'One thing to check'][uncertainCount] ?? `${uncertainCount} things to check`;
+function getSubtitle(review: DraftReview): string {
+  const uncertainCount = listUncertainFields(review.proposal, review.draft.corrections).length;
+  switch (getReviewStatus(review)) {
+    case 'duplicate':
+      return 'Already in your library';
+    case 'uncertain':
+      return uncertainCount === 1 ? 'One thing to check' : `${uncertainCount} things to check`;
+    case 'incomplete':
+      return 'Some details weren’t found';
+    case 'confident':
+      return 'Ready to save';
+  }
 }
 
 function ReminderNote({ reminderTimes }: { reminderTimes: LocalDateTime[] }) {
@@ -40,89 +50,82 @@ function ReminderNote({ reminderTimes }: { reminderTimes: LocalDateTime[] }) {
   );
 }
 
-function ReviewForm({
-  data,
-  onChange,
-}: {
-  data: ReviewData;
-  onChange(corrections: Draft['corrections']): void;
-}) {
-  const [editedField, setEditedField] = useState<FieldName | null>(null);
-  const { values } = data.proposal;
-  return (
-    <>
-      <PageSummary
-        title={values.title}
-        pages={data.draft.pages}
-        onEditTitle={() => setEditedField('title')}
-      />
-      <ListCard>
-        {PROPOSED_FIELD_NAMES.map((name) => (
-          <ReviewField
-            key={name}
-            name={name}
-            data={data}
-            onEdit={() => setEditedField(name)}
-            onChange={onChange}
-          />
-        ))}
-        {values.dueDate !== null && (
-          <SwitchRow title="Already paid" value={values.isPaid} onChange={(isPaid) => onChange({ isPaid })} />
-        )}
-      </ListCard>
-      {editedField && (
-        <FieldEditor
-          name={editedField}
-          values={values}
-          onChange={onChange}
-          onClose={() => setEditedField(null)}
-        />
-      )}
-    </>
+function useIsOpenedFromQueue(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(
+    ({ routes }) => routes[routes.findIndex((route) => route.key === key) - 1]?.name === 'ReviewQueue',
   );
 }
 
 export function ReviewScreen({ draftId }: { draftId: string }) {
   const navigation = useNavigation();
   const { haptics } = useServices();
+  const isInQueue = useIsOpenedFromQueue();
   const store = useQueryStore(createReviewStore, draftId);
-  const { data } = store;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { data: review } = store;
+  const rotate = useAction(store.rotatePage, 'Couldn’t rotate this page.');
+  const discard = useAction(async () => {
+    await store.discard();
+    setIsConfirmingDiscard(false);
+    navigation.goBack();
+  });
   const save = useSaveAction(async () => {
     await store.save();
     haptics.playSuccess();
-    navigation.dispatch(StackActions.replace('Document', { documentId: draftId }));
+    if (!isInQueue) return navigation.dispatch(StackActions.replace('Document', { documentId: draftId }));
+    showSuccessToast('Saved');
+    navigation.goBack();
   }, 'Couldn’t save. Your document is still here.');
 
-  const footer = data && (
+  const footer = review && (
     <>
-      <ReminderNote reminderTimes={data.reminderTimes} />
-      <Button label={`Save to ${data.proposal.values.binder.name}`} isBusy={save.isBusy} onPress={save.run} />
+      <ReminderNote reminderTimes={review.reminderTimes} />
+      <Button
+        label={`Save to ${review.proposal.values.binder.name}`}
+        isBusy={save.isBusy}
+        isDisabled={rotate.isBusy}
+        onPress={save.run}
+      />
     </>
   );
 
   return (
     <Screen
       title="Review"
-      subtitle={data ? getSubtitle(data) : undefined}
-      leading={<CloseButton />}
+      subtitle={review ? getSubtitle(review) : undefined}
+      leading={isInQueue ? <BackButton /> : <CloseButton />}
+      actions={
+        isInQueue && (
+          <HeaderButton icon={Trash2} label="Discard document" onPress={() => setIsConfirmingDiscard(true)} />
+        )
+      }
       footer={footer}
     >
       <QueryContent query={store}>
-        {(loadedData) =>
-          loadedData && (
+        {(loadedReview) =>
+          loadedReview ? (
             <ReviewForm
-              data={loadedData}
+              review={loadedReview}
+              isRotating={rotate.isBusy}
+              onRotate={rotate.run}
               onChange={(corrections) => store.correctValues(corrections).catch(showErrorToast)}
             />
+          ) : (
+            <EmptyState icon={CircleCheck} title="Nothing left to review" />
           )
         }
       </QueryContent>
-      <DiscardGuard
-        isEnabled
-        title="Discard this document?"
-        message="It hasn’t been saved yet."
-        onDiscard={store.discard}
-      />
+      <LeaveDraftGuard isEnabled={!isInQueue && review !== null} onDiscard={store.discard} />
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          title="Discard this document?"
+          message="It hasn’t been saved yet."
+          confirmLabel="Discard"
+          onConfirm={discard.run}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </Screen>
   );
 }

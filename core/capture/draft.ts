@@ -58,3 +58,8 @@ export type ReviewValues = z.infer<typeof reviewValuesSchema>;
 
 /** A captured document that has not been saved. */
 export type Draft = z.infer<typeof draftSchema>;
+
+/** Identifies a page within its draft, also after it is moved or rotated. */
+export function getPageKey({ filePath, filePageIndex }: DraftPage): string {
+  return `${filePath}#${filePageIndex}`;
+}

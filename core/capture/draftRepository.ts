@@ -23,7 +23,29 @@ export async function putDraft(transaction: Transaction, draft: Draft): Promise<
   );
 }
 
-export async function discardDraft({ attachments, database }: Archive, draftId: string): Promise<void> {
-  await database.write((transaction) => transaction.query('DELETE FROM drafts WHERE id = ?', [draftId]));
+/** Returns the ids in the order of capture. */
+export async function listDraftIds(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.query<{ id: string }>('SELECT id FROM drafts ORDER BY createdAt, rowid');
+  return rows.map(({ id }) => id);
+}
+
+/** Does nothing if the draft was saved or discarded. */
+export function updateDraft(
+  { database }: Archive,
+  draftId: string,
+  getUpdatedDraft: (draft: Draft) => Draft,
+): Promise<void> {
+  return database.write(async (transaction) => {
+    const draft = await getDraft(transaction, draftId);
+    if (draft) await putDraft(transaction, getUpdatedDraft(draft));
+  });
+}
+
+export async function discardDrafts({ attachments, database }: Archive, draftIds: string[]): Promise<void> {
+  await database.write((transaction) =>
+    transaction.query('DELETE FROM drafts WHERE id IN (SELECT value FROM json_each(?))', [
+      JSON.stringify(draftIds),
+    ]),
+  );
   await attachments.deleteReleasedFiles();
 }

@@ -5,7 +5,7 @@ import type { PickedFile } from '@/core/ports/filePicker';
 import type { FileSystem } from '@/core/ports/fileSystem';
 import type { DocumentSource } from '@/models/document';
 import type { Draft, DraftPage } from './draft';
-import { putDraft } from './draftRepository';
+import { getDraft, putDraft } from './draftRepository';
 import { ImportError, MAX_PAGE_COUNT } from './importErrors';
 import { readPages, type ReadOptions } from './readPages';
 import { storeThumbnail } from './storeThumbnail';
@@ -17,6 +17,8 @@ export interface ImportRequest extends ReadOptions {
   files: PickedFile[];
   source: DocumentSource;
   sourceUrl?: string;
+  /** Appends the pages to this draft. If it no longer exists, they become a new draft. */
+  targetDraftId?: string;
 }
 
 function assertAvailableStorage(fileSystem: FileSystem, uri: string): void {
@@ -64,27 +66,42 @@ async function importPages(
   return pages;
 }
 
+function commitPages(archive: Archive, request: ImportRequest, pages: DraftPage[]): Promise<Draft> {
+  const { targetDraftId, source, sourceUrl = null } = request;
+  return archive.database.write(async (transaction) => {
+    const targetDraft = targetDraftId ? await getDraft(transaction, targetDraftId) : null;
+    const draft: Draft = targetDraft
+      ? { ...targetDraft, pages: [...targetDraft.pages, ...pages] }
+      : {
+          id: archive.services.crypto.createUuid(),
+          createdAt: getTimestamp(archive),
+          source,
+          sourceUrl,
+          pages,
+          corrections: {},
+        };
+    if (draft.pages.length > MAX_PAGE_COUNT) throw new ImportError('tooManyPages');
+    await putDraft(transaction, draft);
+    return draft;
+  });
+}
+
 /** Reads `files` into one stored draft and deletes the plaintext files. A failure leaves nothing behind. */
 export async function importDraft(archive: Archive, request: ImportRequest): Promise<Draft> {
-  const { attachments, database, services } = archive;
+  const { attachments, services } = archive;
   const writtenPaths: string[] = [];
   try {
     const pages: DraftPage[] = [];
-    for (const { uri } of request.files) {
-      pages.push(...(await importPages(archive, uri, request, writtenPaths)));
+    for (const [fileIndex, { uri }] of request.files.entries()) {
+      // A file that is not open yet counts as one page.
+      const laterFileCount = request.files.length - fileIndex - 1;
+      const onProgress = (pageIndex: number, pageCount: number) =>
+        request.onProgress?.(pages.length + pageIndex, pages.length + pageCount + laterFileCount);
+      pages.push(...(await importPages(archive, uri, { ...request, onProgress }, writtenPaths)));
       if (pages.length > MAX_PAGE_COUNT) throw new ImportError('tooManyPages');
     }
     throwIfCancelled(request.signal);
-    const draft: Draft = {
-      id: services.crypto.createUuid(),
-      createdAt: getTimestamp(archive),
-      source: request.source,
-      sourceUrl: request.sourceUrl ?? null,
-      pages,
-      corrections: {},
-    };
-    await database.write((transaction) => putDraft(transaction, draft));
-    return draft;
+    return await commitPages(archive, request, pages);
   } catch (error) {
     await attachments.discard(writtenPaths);
     throw error;

@@ -3,17 +3,20 @@ import { repairTextLayer } from '@/core/extraction/textLayer';
 import type { ImageFile } from '@/core/ports/imageProcessor';
 import type { PdfFile } from '@/core/ports/pdfReader';
 import type { Services } from '@/core/ports/services';
+import type { Rectangle } from '@/models/page';
 import type { PageText } from '@/models/pageText';
 import { ImportError, MAX_PAGE_COUNT, MAX_PIXEL_COUNT } from './importErrors';
 import { inspectFile } from './inspectFile';
 
 /** About 200 dpi on A4. */
-const OCR_RENDER_EDGE = 2400;
+export const OCR_RENDER_EDGE = 2400;
 const STORED_PHOTO_EDGE = 3000;
 export const THUMBNAIL_EDGE = 720;
 
 export interface ReadOptions {
   signal?: AbortSignal;
+  /** The part of an image to keep, in fractions. A PDF is never cropped. */
+  crop?: Rectangle;
   /** Resolves to the password. Rejects with `CancellationError` if the user declines. */
   requestPassword(isRetry: boolean): Promise<string>;
   onProgress?(pageIndex: number, pageCount: number): void;
@@ -31,6 +34,12 @@ export interface ReadPage {
 
 export async function recognizePage({ textRecognizer }: Services, image: ImageFile): Promise<PageText> {
   return { width: image.width, height: image.height, lines: await textRecognizer.recognizeText(image) };
+}
+
+/** Returns null if the page needs OCR. */
+export async function readEmbeddedText(pdf: PdfFile, pageIndex: number): Promise<PageText | null> {
+  const textLayer = await pdf.getTextLayer(pageIndex);
+  return textLayer && repairTextLayer(textLayer);
 }
 
 async function openPdf(
@@ -62,8 +71,7 @@ async function* readPdfPages(
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
       throwIfCancelled(options.signal);
       options.onProgress?.(pageIndex, pageCount);
-      const textLayer = await pdf.getTextLayer(pageIndex);
-      const embeddedText = textLayer && repairTextLayer(textLayer);
+      const embeddedText = await readEmbeddedText(pdf, pageIndex);
       const image = await pdf.renderPage(pageIndex, embeddedText ? THUMBNAIL_EDGE : OCR_RENDER_EDGE);
       try {
         const text = embeddedText ?? (await recognizePage(services, image));
@@ -90,7 +98,9 @@ async function* readImagePage(
   const { width, height } = await imageProcessor.getSize(uri).catch(throwDamagedImage);
   if (width * height > MAX_PIXEL_COUNT) throw new ImportError('tooManyPixels');
   options.onProgress?.(0, 1);
-  const image = await imageProcessor.createJpeg(uri, { maxEdge: STORED_PHOTO_EDGE }).catch(throwDamagedImage);
+  const image = await imageProcessor
+    .createJpeg(uri, { maxEdge: STORED_PHOTO_EDGE, crop: options.crop })
+    .catch(throwDamagedImage);
   try {
     throwIfCancelled(options.signal);
     const text = await recognizePage(services, image);

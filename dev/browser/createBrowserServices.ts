@@ -8,6 +8,7 @@ import { CanvasImageProcessor } from '../reading/CanvasImageProcessor';
 import { PdfJsReader, type PdfJsRuntime } from '../reading/PdfJsReader';
 import { TesseractTextRecognizer } from '../reading/TesseractTextRecognizer';
 import { chooseFiles, downloadFile } from './browserFiles';
+import { configureCaptureStandIns } from './captureStandIns';
 import { nobleCryptoProvider } from './nobleCryptoProvider';
 
 // Globals that public/preview.html defines.
@@ -58,5 +59,6 @@ export function createBrowserServices(): FakeServices {
   services.filePicker.pickFiles = () => chooseFiles(services);
   services.filePicker.pickPhotos = () => chooseFiles(services, 'image/*');
   services.shareSheet.subscribe(downloadFile);
+  configureCaptureStandIns(services, runtime);
   return services;
 }

@@ -45,6 +45,8 @@ function checkAndroidProject(readProjectFile: (filePath: string) => string): voi
     [],
     'Unexpected Android permissions',
   );
+  assert.match(manifest, /android\.intent\.action\.SEND_MULTIPLE/);
+  assert.match(manifest, /android:mimeType="application\/pdf"/);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(manifest, /TransportBackendDiscovery" tools:node="remove"/);
   assert.match(readProjectFile('android/gradle.properties'), /expo\.sqlite\.useSQLCipher=true/);
@@ -65,7 +67,10 @@ function checkIosProject(readProjectFile: (filePath: string) => string): void {
     [],
     'Purpose strings that app.json does not set',
   );
-  assert.doesNotMatch(readProjectFile('ios/Duefolio/Duefolio.entitlements'), /aps-environment/);
+  const entitlements = readProjectFile('ios/Duefolio/Duefolio.entitlements');
+  assert.doesNotMatch(entitlements, /aps-environment/);
+  assert.match(entitlements, /group\.app\.duefolio/);
+  assert.match(readProjectFile('ios/expo-sharing-extension/Info.plist'), /NSExtensionActivationSupportsFile/);
   assert.match(readProjectFile('ios/Podfile.properties.json'), /"expo\.sqlite\.useSQLCipher": "true"/);
 }
 

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '@/context/ServicesContext';
+
+/** True until the phone reports otherwise. */
+export function useIsOnline(): boolean {
+  const { network } = useServices();
+  const [isOnline, setIsOnline] = useState(true);
+  useEffect(() => {
+    void network.isOnline().then(setIsOnline);
+    return network.subscribe(setIsOnline);
+  }, [network]);
+  return isOnline;
+}

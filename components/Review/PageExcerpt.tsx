@@ -1,0 +1,62 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { View } from 'react-native';
+import { useLayoutSize } from '@/components/Capture/useLayoutSize';
+import { Touchable } from '@/components/ui/Touchable';
+import { createThemedStyles } from '@/context/ThemeContext';
+import type { DraftPage } from '@/core/capture/draft';
+import { clamp } from '@/models/cropFrame';
+import type { Rectangle } from '@/models/page';
+import { FIXED_COLORS } from '@/styles/colors';
+import { RADII } from '@/styles/metrics';
+import { PageImage } from './PageImage';
+
+const EXCERPT_HEIGHT = 104;
+
+interface PageExcerptProps {
+  page: DraftPage;
+  region: Rectangle;
+  onPress(): void;
+}
+
+/** A strip across the page around `region`, so that a value is seen beside its label. */
+export function PageExcerpt({ page, region, onPress }: PageExcerptProps) {
+  const styles = useStyles();
+  const [{ width }, onLayout] = useLayoutSize();
+  const height = (width * page.height) / page.width;
+  const regionCentre = (region.y + region.height / 2) * height;
+  const top = -clamp(regionCentre - EXCERPT_HEIGHT / 2, 0, Math.max(0, height - EXCERPT_HEIGHT));
+  return (
+    <Touchable
+      aria-label="Enlarge this part of the page"
+      onLayout={onLayout}
+      onPress={() => onPress()}
+      style={styles.excerpt}
+    >
+      <View style={[styles.page, { top }]}>
+        <PageImage page={page} size={{ width, height }} region={region} />
+      </View>
+      <View style={styles.enlargeIcon}>
+        <Maximize2 size={13} color={FIXED_COLORS.white} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  excerpt: {
+    height: EXCERPT_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: RADII.iconBox,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  page: { position: 'absolute', left: -1 },
+  enlargeIcon: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    padding: 6,
+    borderRadius: RADII.pill,
+    backgroundColor: FIXED_COLORS.scrim,
+  },
+}));

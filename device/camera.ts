@@ -1,5 +1,0 @@
-import type { Camera } from '@/core/ports/camera';
-
-export function createCamera(): Camera {
-  return {};
-}
