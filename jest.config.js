@@ -24,6 +24,12 @@ function createScreenProject(platform) {
   return {
     ...shared,
     displayName: platform,
+    moduleNameMapper: {
+      ...shared.moduleNameMapper,
+      // Metro follows the browser field of these packages; Jest does not.
+      '^exceljs$': '<rootDir>/node_modules/exceljs/dist/exceljs.min.js',
+      '^jszip$': '<rootDir>/node_modules/jszip/dist/jszip.min.js',
+    },
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
