@@ -12,7 +12,7 @@ import { getSharedStore } from './sharedStores';
 
 export type Session =
   | { status: 'opening' }
-  | { status: 'ready'; archive: Archive; initialThemeMode: ThemeMode }
+  | { status: 'ready'; id: string; archive: Archive; initialThemeMode: ThemeMode }
   | { status: 'keyMissing' }
   | { status: 'failed'; message: string };
 
@@ -39,7 +39,7 @@ async function openSession(services: Services): Promise<Session> {
   const archive = await openArchive(services);
   const initialThemeMode = await getSetting(archive.database, THEME_MODE_SETTING);
   await getSharedStore(archive, createLockStore).getState().loadSetting();
-  return { status: 'ready', archive, initialThemeMode };
+  return { status: 'ready', id: services.crypto.createUuid(), archive, initialThemeMode };
 }
 
 export function createSessionStore(services: Services) {
