@@ -33,7 +33,7 @@ export function SessionRoot({ canRender }: { canRender: boolean }) {
     <SessionContext value={state}>
       <ErrorBoundary>
         {session.status === 'ready' ? (
-          <ArchiveContext value={session.archive}>
+          <ArchiveContext key={session.id} value={session.archive}>
             <ArchiveRoot initialThemeMode={session.initialThemeMode} />
           </ArchiveContext>
         ) : (
