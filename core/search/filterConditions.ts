@@ -28,6 +28,13 @@ export function joinFragments(fragments: SqlFragment[], operator: 'AND' | 'OR'):
   };
 }
 
+export function createMatchCondition(expression: string): SqlFragment {
+  return {
+    sql: 'rowNumber IN (SELECT rowid FROM document_search WHERE document_search MATCH ?)',
+    parameters: [expression],
+  };
+}
+
 function createPeriodCondition(
   column: string,
   { from = EARLIEST_DATE, to = LATEST_DATE }: Period,
@@ -79,8 +86,14 @@ function createCondition(filter: Filter, { today, currencies }: FilterContext): 
         sql: 'colourTag = ? OR binderId IN (SELECT id FROM binders WHERE colour IN (SELECT value FROM json_each(?)))',
         parameters: [filter.colour, JSON.stringify(listBinderColours(filter.colour))],
       };
-    case 'period':
-      return createPeriodCondition('sortDate', filter.period);
+    case 'period': {
+      const dateCondition = createPeriodCondition('sortDate', filter.period);
+      if (filter.labelYear === undefined) return dateCondition;
+      return joinFragments(
+        [dateCondition, createMatchCondition(`{title tags}: "${filter.labelYear}"`)],
+        'OR',
+      );
+    }
     case 'deadline':
       return createDeadlineCondition(filter.condition, filter.period, today);
     case 'amount':

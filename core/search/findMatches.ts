@@ -1,6 +1,11 @@
 import type { SqlExecutor } from '@/core/database/Database';
 import type { Money } from '@/models/money';
-import { createFilterCondition, joinFragments, type SqlFragment } from './filterConditions';
+import {
+  createFilterCondition,
+  createMatchCondition,
+  joinFragments,
+  type SqlFragment,
+} from './filterConditions';
 import { createMatchExpressions, type MatchExpressions } from './matchExpressions';
 import { parseQuery } from './parsing/parseQuery';
 import { hasCollectiveNoun } from './parsing/terms';
@@ -19,13 +24,6 @@ export interface SearchMatches {
 
 /** Beside a filter these name the paper, not its content: "the orange letter". */
 const GENERIC_TERMS = ['letter', 'letters', 'envelope', 'envelopes', 'mail', 'post'];
-
-function createMatchCondition(expression: string): SqlFragment {
-  return {
-    sql: 'rowNumber IN (SELECT rowid FROM document_search WHERE document_search MATCH ?)',
-    parameters: [expression],
-  };
-}
 
 /** Ranks by every term in the title or sender, then any term there or in the tags, then no assumed error. */
 function listRankConditions({ allTerms, allTermsExactly, anyTerm }: MatchExpressions): SqlFragment[] {

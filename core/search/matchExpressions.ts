@@ -36,6 +36,11 @@ function toPrefixPhrase(tokens: string | string[]): string {
   return `${toPhrase(tokens)}*`;
 }
 
+/** Omits the terms that a prefix phrase for `prefix` already matches. */
+function toPhrasesWithoutPrefix(prefix: string, terms: string[]): string[] {
+  return terms.filter((term) => !term.startsWith(prefix)).map(toPhrase);
+}
+
 async function selectIndexedSplits(executor: SqlExecutor, splits: string[][]): Promise<string[]> {
   const indexedTerms = await selectIndexedTerms(executor, splits.flat());
   return splits.filter((tokens) => tokens.every((token) => indexedTerms.has(token))).map(toPhrase);
@@ -50,15 +55,14 @@ async function expandWord(executor: SqlExecutor, word: string): Promise<Alternat
   if (/^[a-z]$/.test(word)) return { exact: [toPrefixPhrase(word)], approximate: [] };
   const spellings = await findSpellingVariants(executor, word);
   const isIndexed = spellings.length > 0;
-  const toOtherPhrases = (terms: string[]) => terms.filter((term) => !term.startsWith(word)).map(toPhrase);
   const compounds = await findCompounds(executor, word, isIndexed);
   return {
     exact: [
       toPrefixPhrase(word),
-      ...toOtherPhrases([...spellings, ...listSingulars(word), ...compounds]),
+      ...toPhrasesWithoutPrefix(word, [...spellings, ...listSingulars(word), ...compounds]),
       ...(await selectIndexedSplits(executor, listWordSplits(word))),
     ],
-    approximate: toOtherPhrases(await findNearTerms(executor, word, isIndexed)),
+    approximate: toPhrasesWithoutPrefix(word, await findNearTerms(executor, word, isIndexed)),
   };
 }
 
@@ -72,14 +76,11 @@ async function expandReference(executor: SqlExecutor, tokens: string[]): Promise
     toReferencePhrase(reference),
     ...(await selectIndexedSplits(executor, listReferenceSplits(reference))),
   ];
-  if (/^\d{4,}$/.test(reference)) exact.push(...(await findReferences(executor, reference)).map(toPhrase));
-  if (/\D/.test(reference))
-    exact.push(
-      ...(await findSpellingVariants(executor, reference))
-        .filter((term) => !term.startsWith(reference))
-        .map(toPhrase),
-    );
-  return { exact, approximate: [] };
+  const variants = await (/^\d{4,}$/.test(reference) ? findReferences : findSpellingVariants)(
+    executor,
+    reference,
+  );
+  return { exact: [...exact, ...toPhrasesWithoutPrefix(reference, variants)], approximate: [] };
 }
 
 /** Words joined by a hyphen or quotes match in sequence, or as one compound. */

@@ -26,7 +26,8 @@ export type Filter =
   | { kind: 'type'; type: DocumentType }
   | { kind: 'sender'; sender: string }
   | { kind: 'colour'; colour: SearchColour }
-  | { kind: 'period'; period: Period }
+  /** `labelYear` is a year without a preposition, which may belong to a title or a tag: "tax 2025". */
+  | { kind: 'period'; period: Period; labelYear?: string }
   | { kind: 'deadline'; condition: DeadlineCondition; period: Period }
   | { kind: 'amount'; range: AmountRange };
 

@@ -1,5 +1,5 @@
 import type { AmountRange, QueryContext } from '../searchQuery';
-import { MONTH, UNIT, YEAR } from './calendar';
+import { MONTH, TIME_UNIT, YEAR } from './calendar';
 import { readMoney, type QueryMoney } from './money';
 import { createKeywordReader, createPattern, readPast, skipOptional, type Reading } from './reading';
 
@@ -32,7 +32,6 @@ const INTRODUCTION = createPattern(
 const RANGE_START = createPattern('between|from');
 const RANGE_CONNECTOR = createPattern('to|-|up to');
 const BETWEEN_CONNECTOR = createPattern('and|&|to|-');
-const TIME_UNIT = createPattern(`${UNIT}s?`);
 const MONTH_NAME = createPattern(`(?:of )?${MONTH}`);
 const YEAR_OTHER_THAN_2000 = createPattern(`(?!2000|two thousand)${YEAR}`);
 const THAN = createPattern('than');

@@ -14,6 +14,7 @@ import {
   TWO_DIGIT_WORDS,
   UNIT_WORD,
 } from './numberWords';
+import { createPattern } from './reading';
 
 export type ClosedPeriod = Required<Period>;
 
@@ -30,6 +31,8 @@ export const MONTH =
 export const DAY = `(?:\\d{1,2}(?:st|nd|rd|th|\\.)?|${ORDINAL_WORDS})`;
 export const YEAR = `(?:19\\d\\d|20\\d\\d|(?:nineteen|twenty)[ -](?:${TWO_DIGIT_WORDS}|oh ${UNIT_WORD})|two thousand (?:and )?${BELOW_HUNDRED_WORDS})`;
 export const UNIT = '(?:day|week|fortnight|month|quarter|year)';
+
+export const TIME_UNIT = createPattern(`${UNIT}s?`);
 
 /** Returns the 1-based number of a lower-case `MONTH`. */
 export function parseMonth(name: string): number {

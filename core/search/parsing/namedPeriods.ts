@@ -12,14 +12,13 @@ import {
   type Direction,
 } from './calendar';
 import { CURRENCY } from './money';
-import { createPattern, readByRules, skipOptional, type Reading, type Rule } from './reading';
+import { ARTICLE, createPattern, readByRules, skipOptional, type Reading, type Rule } from './reading';
 import { MODIFIER, parseModifier, readRelativePeriod, type PeriodContext } from './relativePeriods';
 
 /** One period in a query. It is an `AnnualPeriod` if the query gives no year for it. */
 export type NamedPeriod = ClosedPeriod | AnnualPeriod;
 
 const MONTH_FIRST_LOCALE = /-(US|PH)\b/;
-const ARTICLE = createPattern('the');
 const YEAR_CONNECTOR = createPattern('of|in');
 
 const MODIFIER_RULES: Rule<number, null>[] = [

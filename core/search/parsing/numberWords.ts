@@ -1,3 +1,5 @@
+import { createPattern, skipOptional, type Reading } from './reading';
+
 const UNITS = 'one two three four five six seven eight nine'.split(' ');
 const TEENS = 'ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
@@ -18,11 +20,9 @@ export const TWO_DIGIT_WORDS = `(?:(?:${TENS.join('|')})(?:[ -]${UNIT_WORD})?|${
 export const BELOW_HUNDRED_WORDS = `(?:${TWO_DIGIT_WORDS}|${UNIT_WORD})`;
 export const ORDINAL_WORDS = `(?:(?:twenty[ -]|thirty[ -])?(?:${ORDINALS.join('|')})|thirtieth)`;
 
-// The lookaheads leave the "and" of "between one hundred and two hundred" to the range.
-const HUNDREDS = `(?:(?:a|${BELOW_HUNDRED_WORDS}) )?hundred(?: (?:and )?(?!${BELOW_HUNDRED_WORDS} hundred)${BELOW_HUNDRED_WORDS})?`;
-const BELOW_THOUSAND = `(?:${HUNDREDS}|${BELOW_HUNDRED_WORDS})`;
-const THOUSANDS = `(?:(?:a|${BELOW_THOUSAND}) )?(?:thousand|grand|million)(?: (?:and )?(?!${BELOW_THOUSAND} (?:thousand|grand|million))${BELOW_THOUSAND})?`;
-export const NUMBER_WORDS = `(?:${THOUSANDS}|${BELOW_THOUSAND})`;
+const BELOW_HUNDRED = createPattern(`(${BELOW_HUNDRED_WORDS}|a(?= (?:hundred|thousand|grand|million)))`);
+const SCALE = createPattern('(hundred|thousand|grand|million)');
+const CONJUNCTION = createPattern('and');
 
 /** Returns the value of a lower-case cardinal or ordinal in words, digits or both: "2.5 thousand", "3rd". */
 export function parseNumberWords(text: string): number {
@@ -40,4 +40,36 @@ export function parseNumberWords(text: string): number {
     }
   }
   return total + group;
+}
+
+function readWords(pattern: RegExp, text: string): Reading<number> | null {
+  const [match, words = ''] = pattern.exec(text) ?? [];
+  if (match === undefined) return null;
+  return { value: parseNumberWords(words.toLowerCase()) || 1, rest: text.slice(match.length) };
+}
+
+/** Reads a cardinal number in words, such as "two thousand and fifty". */
+export function readNumberWords(text: string): Reading<number> | null {
+  let number = readWords(BELOW_HUNDRED, text);
+  let scale = readWords(SCALE, number?.rest ?? text);
+  while (scale) {
+    const value: number = (number?.value ?? 1) * scale.value;
+    // A remainder as large as the scale is the next number, as in "between one hundred and two hundred".
+    const remainder =
+      scale.value === 100
+        ? readRemainder(scale.rest)
+        : readNumberWords(skipOptional(CONJUNCTION, scale.rest));
+    number =
+      remainder && remainder.value < scale.value
+        ? { ...remainder, value: value + remainder.value }
+        : { value, rest: scale.rest };
+    scale = readWords(SCALE, number.rest);
+  }
+  return number;
+}
+
+/** Reads the "and fifty" after "hundred". */
+function readRemainder(text: string): Reading<number> | null {
+  const remainder = readWords(BELOW_HUNDRED, skipOptional(CONJUNCTION, text));
+  return remainder && !/^hundred/i.test(remainder.rest) ? remainder : null;
 }

@@ -15,7 +15,9 @@ import { readSender } from './senders';
 import { hasCollectiveNoun, selectTerms } from './terms';
 
 const COURTESY_PHRASE = createPattern('may i|(?:pull|bring|look|dig) (?:up|out)|thank you');
-const QUOTED_PHRASE_OR_WORD = /^(?:"[^" ][^"]*"|[^ ]*) ?/;
+/** A quoted phrase, a number written in groups (an IBAN, a phone number), or one word. */
+const TEXT_UNIT =
+  /^(?:"[^" ][^"]*"|(?:[a-z]{2}\d\d(?: [a-z]{4})?|\d{2,})(?: \d{3,})+(?: \d{1,2})?(?= |$)|[^ ]*) ?/i;
 
 /** Separates the symbols that the grammar treats as words: "March-May", ">50", "50+". */
 const SPACING_RULES: [RegExp, string][] = [
@@ -41,6 +43,13 @@ function normalizeText(input: string): string {
     .trim();
 }
 
+function readPeriodFilter(text: string, context: QueryContext): Reading<Filter> | null {
+  const reading = readPeriod(text, { ...context, direction: 'past' });
+  if (!reading) return null;
+  const labelYear = /^(\d{4})\W*$/.exec(text.slice(0, text.length - reading.rest.length))?.[1];
+  return { value: { kind: 'period', period: reading.value, labelYear }, rest: reading.rest };
+}
+
 function mapReading<Value>(reading: Reading<Value> | null, createFilter: (value: Value) => Filter) {
   return reading && { value: createFilter(reading.value), rest: reading.rest };
 }
@@ -51,10 +60,7 @@ function readFilter(text: string, context: QueryContext): Reading<Filter> | null
     mapReading(readSender(text, context.senderIndex), (sender) => ({ kind: 'sender', sender })) ??
     readDeadlineFilter(text, context) ??
     mapReading(readAmountRange(text, context), (range) => ({ kind: 'amount', range })) ??
-    mapReading(readPeriod(text, { ...context, direction: 'past' }), (period) => ({
-      kind: 'period',
-      period,
-    })) ??
+    readPeriodFilter(text, context) ??
     mapReading(readType(text), (type) => ({ kind: 'type', type })) ??
     mapReading(readColour(text), (colour) => ({ kind: 'colour', colour }))
   );
@@ -79,7 +85,7 @@ export function parseQuery(input: string, context: QueryContext): SearchQuery {
       });
       rest = filter.rest;
     } else {
-      const word = QUOTED_PHRASE_OR_WORD.exec(rest)?.[0] ?? rest;
+      const word = TEXT_UNIT.exec(rest)?.[0] ?? rest;
       words.push(word.trim());
       rest = rest.slice(word.length);
     }

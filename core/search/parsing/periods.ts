@@ -39,7 +39,7 @@ const readOpenEnd = createKeywordReader({
 
 /** Without a preposition these are ordinary words or reference numbers: "summer camp", "12/03/26". */
 const REQUIRES_PREPOSITION = createPattern(
-  `(?:the )?(?:${SEASON}(?! (?:of )?(?:\\d{4}|last|this))|${UNIT}(?! \\w)|[a-z]{3,6}day(?<!today|yesterday)|now|\\d+[./-][\\d./-]*\\d)`,
+  `(?:the )?(?:${SEASON}(?! (?:of )?(?:\\d{4}|last|this))|${UNIT}(?! \\w)|[a-z]{3,6}day(?<!today|yesterday)|now|19\\d\\d(?! (?:to|-) )|\\d+[./-][\\d./-]*\\d)`,
 );
 
 const AGE_RULES: Rule<Period, PeriodContext>[] = [

@@ -17,6 +17,8 @@ export function createPattern(source: string): RegExp {
   return new RegExp(`^(?:${source})${WORD_END}`, 'i');
 }
 
+export const ARTICLE = createPattern('the');
+
 /** Returns the text after `pattern`, or null if `text` does not start with it. */
 export function readPast(pattern: RegExp, text: string): string | null {
   const match = pattern.exec(text);

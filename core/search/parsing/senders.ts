@@ -1,8 +1,8 @@
 import type { QueryContext } from '../searchQuery';
 import { toSpelling } from '../spelling';
-import { MONTH } from './calendar';
+import { MONTH, TIME_UNIT } from './calendar';
 import { isColouredNoun, readColour, readType } from './keywords';
-import { createPattern, readPast, type Reading } from './reading';
+import { ARTICLE, createPattern, readPast, skipOptional, type Reading } from './reading';
 import { isStopWord } from './terms';
 
 const MAX_NAME_WORD_COUNT = 8;
@@ -43,12 +43,17 @@ function readName(text: string, senderIndex: SenderIndex): Reading<string> | nul
   return null;
 }
 
-/** A one-word name that is also a month, a type or a stop word keeps that meaning, as does "orange letter". */
+/**
+ * A one-word name can also be an ordinary word. It is read as that in "orange letter", "from May", "next month" and
+ * "show me", and as the sender in "Orange bills", "from Next" and "Next receipts".
+ */
 function isOrdinaryWord(text: string, name: Reading<string>, hasPreposition: boolean): boolean {
-  const word = text.slice(0, text.length - name.rest.length).trim();
+  const phrase = skipOptional(ARTICLE, text);
+  const word = phrase.slice(0, phrase.length - name.rest.length).trim();
   if (word.includes(' ')) return false;
-  if (readColour(word)) return !hasPreposition && isColouredNoun(text);
-  return MONTH_NAME.test(word) || readType(word) !== null || (!hasPreposition && isStopWord(word));
+  if (readColour(word)) return !hasPreposition && isColouredNoun(phrase);
+  if (MONTH_NAME.test(word) || readType(word) || TIME_UNIT.test(name.rest)) return true;
+  return isStopWord(word) && (MONTH_NAME.test(name.rest) || !(hasPreposition || readType(name.rest)));
 }
 
 export function readSender(text: string, senderIndex: SenderIndex): Reading<string> | null {
