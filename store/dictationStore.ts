@@ -10,6 +10,8 @@ interface DictationState {
   /** Undefined until the first check completes. */
   availability: DictationAvailability | undefined;
   isListening: boolean;
+  /** What the current dictation has recognised so far. */
+  transcript: string;
   checkAvailability(): Promise<void>;
   downloadModel(): Promise<void>;
   /** Asks for the microphone if necessary, and resolves when listening ends. */
@@ -58,6 +60,7 @@ export function createDictationStore({ database, services: { speechRecognizer } 
     return {
       availability: undefined,
       isListening: false,
+      transcript: '',
       async checkAvailability() {
         set({ availability: await getAvailability().catch(() => 'unsupported' as const) });
       },
@@ -70,8 +73,11 @@ export function createDictationStore({ database, services: { speechRecognizer } 
         await get().checkAvailability();
         if (get().availability !== 'supported' || get().isListening) return;
         outcome = 'silent';
-        set({ isListening: true });
-        await listenForTranscripts(onTranscript).finally(() => set({ isListening: false }));
+        set({ isListening: true, transcript: '' });
+        await listenForTranscripts((transcript) => {
+          set({ transcript });
+          onTranscript(transcript);
+        }).finally(() => set({ isListening: false }));
       },
       finishDictation: () => stopDictation('stopped'),
       cancelDictation: () => stopDictation('cancelled'),

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { ListCardItem } from '@/components/ui/ListCardItem';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -13,6 +12,7 @@ import { createSearchStore } from '@/store/searchStore';
 import { DictationHint } from './DictationHint';
 import { ExampleQueries } from './ExampleQueries';
 import { FilterChips } from './FilterChips';
+import { ListeningCard } from './ListeningCard';
 import { MicrophoneButton } from './MicrophoneButton';
 import { ResultRow } from './ResultRow';
 import { ResultSummary } from './ResultSummary';
@@ -39,11 +39,7 @@ export function SearchScreen() {
         onChangeText={editText}
         trailing={isAvailable && <MicrophoneButton isListening={isListening} onPress={toggleDictation} />}
       />
-      {isListening && (
-        <View aria-live="polite">
-          <Banner icon={AudioLines} tone="accent" message="Listening. Your voice stays on this phone." />
-        </View>
-      )}
+      {isListening && <ListeningCard />}
       {text === '' && <DictationHint />}
       {text.length >= MAX_QUERY_LENGTH && (
         <Banner
@@ -61,7 +57,7 @@ export function SearchScreen() {
               onSelect={editText}
             />
           ) : (
-            <View style={{ gap: 6 }}>
+            <View style={styles.resultHeader}>
               <FilterChips
                 query={content.matches.query}
                 mainCurrency={content.mainCurrency}
@@ -97,3 +93,5 @@ export function SearchScreen() {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ resultHeader: { gap: 6 } });

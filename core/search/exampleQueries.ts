@@ -22,7 +22,7 @@ export async function listExampleQueries(executor: SqlExecutor): Promise<Example
   );
   const senderExamples = rows.map(({ sender }) => ({
     kind: 'sender' as const,
-    text: `Everything from ${sender}`,
+    text: `From ${sender}`,
   }));
   return [...senderExamples, ...GENERAL_EXAMPLES];
 }

@@ -7,17 +7,21 @@ export interface SnippetPart {
 
 const MATCH_START = '\u0002';
 const MATCH_END = '\u0003';
-const SNIPPET_TOKEN_COUNT = 16;
+const EXCERPT_LENGTH = 200;
 /** Keeps the first match within the one line that a result row shows. */
 const MAX_LEADING_LENGTH = 12;
 
-const COLUMN_INDEXES = { tags: 2, notes: 3, ocrText: 4 };
-const SNIPPET_COLUMNS = Object.entries(COLUMN_INDEXES).map(
-  ([name, index]) =>
-    `snippet(document_search, ${index}, char(2), char(3), '…', ${SNIPPET_TOKEN_COUNT}) AS ${name}`,
-);
+interface SnippetRow {
+  rowNumber: number;
+  tags: string;
+  notes: string;
+  ocrText: string;
+}
 
-type SnippetRow = Record<keyof typeof COLUMN_INDEXES, string> & { rowNumber: number };
+/** Returns the SQL for the part of a highlighted `column` around its first match. */
+function selectExcerpt(column: string): string {
+  return `substr(${column}, max(1, instr(${column}, char(2)) - ${EXCERPT_LENGTH / 4}), ${EXCERPT_LENGTH}) AS ${column}`;
+}
 
 function shortenLeadingText(text: string): string {
   if (text.length <= MAX_LEADING_LENGTH) return text;
@@ -41,10 +45,16 @@ export async function loadSnippets(
   matchExpression: string,
   rowNumbers: number[],
 ): Promise<Map<number, SnippetPart[]>> {
+  // snippet() takes quadratic time in a document's matches, and highlight() linear time.
   // The unary plus keeps the rowid list out of FTS5, which would run the whole query once for each entry.
   const rows = await executor.query<SnippetRow>(
-    `SELECT rowid AS rowNumber, ${SNIPPET_COLUMNS.join(', ')} FROM document_search
-     WHERE document_search MATCH ? AND +rowid IN (SELECT value FROM json_each(?))`,
+    `WITH highlighted AS MATERIALIZED (
+       SELECT rowid AS rowNumber, highlight(document_search, 2, char(2), char(3)) AS tags,
+         highlight(document_search, 3, char(2), char(3)) AS notes,
+         highlight(document_search, 4, char(2), char(3)) AS ocrText
+       FROM document_search WHERE document_search MATCH ? AND +rowid IN (SELECT value FROM json_each(?))
+     )
+     SELECT rowNumber, tags, ${selectExcerpt('notes')}, ${selectExcerpt('ocrText')} FROM highlighted`,
     [matchExpression, JSON.stringify(rowNumbers)],
   );
   return new Map(rows.map((row) => [row.rowNumber, toSnippetParts(row)]));

@@ -2,8 +2,7 @@ import type { SqlExecutor } from '@/core/database/Database';
 import { toSpelling } from './spelling';
 import { isOcrVariant, isTypingVariant } from './wordSimilarity';
 
-const MAX_TERM_COUNT = 200;
-const MAX_CANDIDATE_COUNT = 2000;
+const MAX_ENTRY_COUNT = 2000;
 const MIN_SPELLING_PREFIX_LENGTH = 4;
 const MIN_FUZZY_LENGTH = 5;
 /** From this length on, a containing or near word is seldom an unrelated one. */
@@ -16,16 +15,12 @@ interface VocabularyEntry {
 }
 
 /** `pattern` is a GLOB over a spelling between two spaces. */
-function findEntries(
-  executor: SqlExecutor,
-  pattern: string,
-  limit = MAX_TERM_COUNT,
-): Promise<VocabularyEntry[]> {
+function findEntries(executor: SqlExecutor, pattern: string): Promise<VocabularyEntry[]> {
   return executor.query(
     `SELECT term, trim(spelling) AS spelling
      FROM search_spellings CROSS JOIN search_terms ON search_terms.id = search_spellings.rowid
      WHERE search_spellings.spelling GLOB ? LIMIT ?`,
-    [pattern, limit],
+    [pattern, MAX_ENTRY_COUNT],
   );
 }
 
@@ -85,8 +80,8 @@ export async function findNearTerms(
   // An error spans at most two neighbouring characters, so it leaves one side of the middle character intact.
   const middleIndex = Math.floor(spelling.length / 2);
   const candidates = [
-    ...(await findEntries(executor, ` ${spelling.slice(0, middleIndex)}*`, MAX_CANDIDATE_COUNT)),
-    ...(await findEntries(executor, `*${spelling.slice(middleIndex + 1)} `, MAX_CANDIDATE_COUNT)),
+    ...(await findEntries(executor, ` ${spelling.slice(0, middleIndex)}*`)),
+    ...(await findEntries(executor, `*${spelling.slice(middleIndex + 1)} `)),
   ];
   const isDistinctive = spelling.length >= DISTINCTIVE_LENGTH;
 

@@ -38,7 +38,9 @@ export const FLOWS: ScreenshotFlow[] = [
       await pressControl(page, 'Clear search');
       await pressControl(page, 'Search by voice');
       await waitForText(page, /^Listening/);
-      await page.evaluate('window.services.speechRecognizer.emitTranscript("Bills over sixty pounds")');
+      await page.evaluate(
+        'window.services.speechRecognizer.emitTranscript("Show me my energy bills over sixty pounds")',
+      );
       await waitForText(page, /^Over £60/);
       await capture('listening');
     },

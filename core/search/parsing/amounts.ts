@@ -33,7 +33,8 @@ const RANGE_START = createPattern('between|from');
 const RANGE_CONNECTOR = createPattern('to|-|up to');
 const BETWEEN_CONNECTOR = createPattern('and|&|to|-');
 const MONTH_NAME = createPattern(`(?:of )?${MONTH}`);
-const YEAR_OTHER_THAN_2000 = createPattern(`(?!2000|two thousand)${YEAR}`);
+/** Omits the years that are more often amounts: 2000, "nineteen ninety-nine", "two thousand and fifty". */
+const LIKELY_YEAR = createPattern(`(?!2000|nineteen|two thousand)${YEAR}`);
 const THAN = createPattern('than');
 
 function createRange(comparison: Comparison, { hundredths, currency }: QueryMoney): AmountRange {
@@ -56,7 +57,7 @@ function readAmount(text: string, { currency }: QueryContext): Reading<QueryMone
 }
 
 function isYear(text: string, { currency }: QueryMoney): boolean {
-  return currency === undefined && YEAR_OTHER_THAN_2000.test(text);
+  return currency === undefined && LIKELY_YEAR.test(text);
 }
 
 function readComparedAmount(text: string, context: QueryContext): Reading<AmountRange> | null {
