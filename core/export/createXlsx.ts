@@ -1,4 +1,6 @@
-import { Workbook, type CellValue } from 'exceljs';
+import type { CellValue } from 'exceljs';
+// The documented build without polyfills. The default browser build replaces React Native's global Promise.
+import { Workbook } from 'exceljs/dist/exceljs.bare.min.js';
 import { yieldToEventLoop } from '@/core/async';
 import { getDecimalCount, toMajorUnits } from '@/models/money';
 import { COLUMN_HEADERS, FILE_SEPARATOR, type Cell } from './exportTable';
