@@ -3,7 +3,7 @@ import type { Archive } from '@/core/archive/Archive';
 import { DamagedAttachmentError } from '@/core/files/AttachmentStore';
 import { createTemporaryUri, readFileBytes } from '@/core/files/fileChunks';
 import type { ImageFile } from '@/core/ports/imageProcessor';
-import type { Page, Size } from '@/models/page';
+import type { PageContent, Size } from '@/models/page';
 
 const IMAGE_EDGE = 1600;
 
@@ -11,11 +11,16 @@ export interface PageImage extends Size {
   dataUri: string;
 }
 
-async function renderPdfPage({ services }: Archive, uri: string, page: Page): Promise<ImageFile> {
+async function renderPdfPage(
+  { services }: Archive,
+  uri: string,
+  page: PageContent,
+  maxEdge: number,
+): Promise<ImageFile> {
   const pdf = await services.pdfReader.open(uri, page.pdfPassword);
   if (typeof pdf === 'string') throw new DamagedAttachmentError(page.filePath, pdf);
   try {
-    return await pdf.renderPage(page.filePageIndex, IMAGE_EDGE);
+    return await pdf.renderPage(page.filePageIndex, maxEdge);
   } finally {
     await pdf.close();
   }
@@ -24,8 +29,9 @@ async function renderPdfPage({ services }: Archive, uri: string, page: Page): Pr
 /** Passes a JPEG of `page` as displayed to `readImage`, and then deletes all plaintext. */
 export async function withPageImage<Result>(
   archive: Archive,
-  page: Page,
+  page: PageContent,
   readImage: (image: ImageFile) => Promise<Result>,
+  maxEdge = IMAGE_EDGE,
 ): Promise<Result> {
   const { attachments, services } = archive;
   const isPdf = page.mime === 'application/pdf';
@@ -33,9 +39,9 @@ export async function withPageImage<Result>(
   const plaintextUris = [fileUri];
   try {
     await attachments.decryptToFile(page.filePath, fileUri);
-    const unrotatedUri = isPdf ? (await renderPdfPage(archive, fileUri, page)).uri : fileUri;
+    const unrotatedUri = isPdf ? (await renderPdfPage(archive, fileUri, page, maxEdge)).uri : fileUri;
     plaintextUris.push(unrotatedUri);
-    const transform = { maxEdge: IMAGE_EDGE, rotation: page.rotation };
+    const transform = { maxEdge, rotation: page.rotation };
     const image = await services.imageProcessor.createJpeg(unrotatedUri, transform);
     plaintextUris.push(image.uri);
     return await readImage(image);
@@ -44,7 +50,7 @@ export async function withPageImage<Result>(
   }
 }
 
-export function loadPageImage(archive: Archive, page: Page): Promise<PageImage> {
+export function loadPageImage(archive: Archive, page: PageContent): Promise<PageImage> {
   return withPageImage(archive, page, async ({ uri, width, height }) => ({
     width,
     height,
