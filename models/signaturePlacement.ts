@@ -3,7 +3,7 @@ import type { Rectangle, Size } from './page';
 /** A signature's box in fractions of the page as displayed. It lies within the page. */
 export type Placement = Rectangle;
 
-const INITIAL_MAX_SIZE = { width: 0.36, height: 0.16 };
+const INITIAL_MAX_SIZE = { width: 0.32, height: 0.11 };
 const INITIAL_CENTRE = { x: 0.5, y: 0.72 };
 const MIN_LONG_EDGE = 0.06;
 

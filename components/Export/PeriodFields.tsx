@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
 import { DateSheet } from '@/components/ui/DateSheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { useQueryStore } from '@/context/ArchiveContext';
@@ -38,15 +38,17 @@ export function PeriodFields({
   const [editedEnd, setEditedEnd] = useState<keyof ExportPeriod | null>(null);
   return (
     <View style={styles.fields}>
-      <ChipRow>
+      <View role="radiogroup" style={styles.presets}>
         {PRESET_OPTIONS.map(({ preset, label }) => {
           const presetPeriod = getPresetPeriod(preset, today);
           const isSelected = presetPeriod.from === period.from && presetPeriod.to === period.to;
           return (
-            <Chip key={preset} label={label} isSelected={isSelected} onPress={() => onChange(presetPeriod)} />
+            <View key={preset} style={styles.preset}>
+              <Chip label={label} isSelected={isSelected} onPress={() => onChange(presetPeriod)} />
+            </View>
           );
         })}
-      </ChipRow>
+      </View>
       <View style={styles.ends}>
         {(['from', 'to'] as const).map((end) => (
           <Touchable key={end} onPress={() => setEditedEnd(end)} style={styles.end}>
@@ -81,6 +83,8 @@ export function PeriodFields({
 
 const useStyles = createThemedStyles((colors) => ({
   fields: { gap: 8, paddingBottom: 8 },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  preset: { flexGrow: 1, flexBasis: '40%' },
   ends: { flexDirection: 'row', gap: 8 },
   end: {
     flex: 1,
@@ -88,7 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: RADII.button,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
+    borderWidth: 1.5,
+    borderColor: colors.border,
   },
 }));

@@ -14,8 +14,9 @@ import { SCREEN_MARGIN } from '@/styles/metrics';
 import { PageSelector } from './PageSelector';
 
 const CARD_PADDING = 12;
-/** The header, the page selector and the footer. */
-const RESERVED_HEIGHT = 282;
+/** The header, the page selector, the hint and the footer. */
+const RESERVED_HEIGHT = 308;
+const BANNER_HEIGHT = 74;
 /** On a short screen the page scrolls instead of shrinking further. */
 const MIN_AVAILABLE_HEIGHT = 260;
 
@@ -23,27 +24,33 @@ interface PageCardProps {
   page: Page;
   pages: Page[];
   imageQuery: QueryState<PageImage | null>;
+  banner?: ReactNode;
+  hint?: string;
   onSelectPage(index: number): void;
   /** Drawn over the page, whose size in points it receives. */
   children(pageSize: Size): ReactNode;
 }
 
-function useFittedSize({ width, height }: Size): Size {
+function useFittedSize({ width, height }: Size, reservedHeight: number): Size {
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const availableWidth = windowSize.width - 2 * (SCREEN_MARGIN + CARD_PADDING);
-  const availableHeight = windowSize.height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const availableHeight = windowSize.height - insets.top - insets.bottom - reservedHeight;
   const scale = Math.min(availableWidth / width, Math.max(MIN_AVAILABLE_HEIGHT, availableHeight) / height);
   return { width: width * scale, height: height * scale };
 }
 
-export function PageCard({ page, pages, imageQuery, onSelectPage, children }: PageCardProps) {
+export function PageCard({ page, pages, imageQuery, banner, hint, onSelectPage, children }: PageCardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { data: image, hasError, refresh } = imageQuery;
-  const pageSize = useFittedSize(image ?? page);
+  const pageSize = useFittedSize(image ?? page, RESERVED_HEIGHT + (banner ? BANNER_HEIGHT : 0));
   return (
     <Card style={styles.card}>
+      {pages.length > 1 && (
+        <PageSelector pages={pages} selectedIndex={pages.indexOf(page)} onSelect={onSelectPage} />
+      )}
+      {banner && <View style={styles.banner}>{banner}</View>}
       {hasError ? (
         <View style={styles.error}>
           <FileX size={32} color={colors.danger} />
@@ -66,13 +73,18 @@ export function PageCard({ page, pages, imageQuery, onSelectPage, children }: Pa
           {children(pageSize)}
         </View>
       )}
-      <PageSelector pages={pages} selectedIndex={pages.indexOf(page)} onSelect={onSelectPage} />
+      {hint !== undefined && (
+        <AppText variant="secondary" color="secondaryText" isCentered>
+          {hint}
+        </AppText>
+      )}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { alignItems: 'center', gap: 4, padding: CARD_PADDING, paddingBottom: 4 },
+  card: { alignItems: 'center', gap: 8, padding: CARD_PADDING },
+  banner: { alignSelf: 'stretch' },
   page: { justifyContent: 'center', backgroundColor: colors.inset, boxShadow: `0 0 0 1px ${colors.border}` },
   error: { alignItems: 'center', gap: 16, padding: 24 },
 }));

@@ -2,7 +2,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Touchable } from '@/components/ui/Touchable';
@@ -34,13 +33,6 @@ export function PageSelector({ pages, selectedIndex, onSelect }: PageSelectorPro
     );
   }
 
-  if (pages.length === 1) {
-    return (
-      <AppText variant="secondary" color="secondaryText" style={styles.singlePageLabel}>
-        Page 1 of 1
-      </AppText>
-    );
-  }
   return (
     <View style={styles.row}>
       {renderStepButton('Previous page', ChevronLeft, selectedIndex - 1)}
@@ -67,7 +59,13 @@ export function PageSelector({ pages, selectedIndex, onSelect }: PageSelectorPro
 }
 
 const styles = StyleSheet.create({
-  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -6,
+    marginBottom: -2,
+  },
   button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  singlePageLabel: { paddingVertical: 6 },
 });

@@ -49,7 +49,7 @@ export function SignaturesScreen() {
       <Footnote icon={Lock} text="Signatures are stored encrypted." />
       {isLimitShown && (
         <BottomSheet
-          title="No room for another"
+          title="Signature limit reached"
           message={SIGNATURE_LIMIT_MESSAGE}
           onClose={() => setIsLimitShown(false)}
         >
