@@ -26,8 +26,7 @@ function createScreenProject(platform) {
     displayName: platform,
     moduleNameMapper: {
       ...shared.moduleNameMapper,
-      // Metro follows the browser field of these packages; Jest does not.
-      '^exceljs$': '<rootDir>/node_modules/exceljs/dist/exceljs.min.js',
+      // Metro follows the browser field of this package; Jest does not.
       '^jszip$': '<rootDir>/node_modules/jszip/dist/jszip.min.js',
     },
     preset: `jest-expo/${platform}`,

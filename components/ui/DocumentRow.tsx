@@ -38,7 +38,13 @@ export function DocumentRow({ document, leading, detail, ...pressableProps }: Do
           <AppText variant="secondary" color="secondaryText" numberOfLines={1} style={styles.sender}>
             {sender ?? DOCUMENT_TYPE_LABELS[type]}
           </AppText>
-          {dateText && <AppText variant="secondary" color="secondaryText">{`\u00a0· ${dateText}`}</AppText>}
+          {dateText && (
+            <AppText
+              variant="secondary"
+              color="secondaryText"
+              style={styles.date}
+            >{`\u00a0· ${dateText}`}</AppText>
+          )}
         </View>
         {detail ?? <BinderLabel colour={binderColour} text={binderName} />}
       </View>
@@ -52,5 +58,6 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', gap: 10 },
   title: { flex: 1 },
   line: { flexDirection: 'row' },
+  date: { flexShrink: 0 },
   sender: { flexShrink: 1 },
 });
