@@ -3,6 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import { showSuccessToast } from '@/components/ui/toasts';
 import { LOCK_TIMEOUT_MS } from '@/core/lock/lockSetting';
 import { seedSampleHousehold } from '@/dev/samples/sampleHousehold';
+import { withArchive } from '@/dev/samples/withArchive';
+import { CAPTURE_SCENARIOS } from '@/dev/scenarios/capture';
 import { enableLock } from '@/dev/scenarios/lock';
 import { returnFromBackground } from '@/test/appState';
 import { createTestServices } from '@/test/createTestArchive';
@@ -28,6 +30,32 @@ test('mounts no content before the first unlock', async () => {
 
   expect(screen.getByText('Your documents are locked')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Settings', { includeHiddenElements: true })).toBeNull();
+});
+
+test('opens the document of a tapped notification only after the unlock', async () => {
+  const services = await renderLockedApp('manual');
+  await withArchive(services, async ({ database }) => {
+    const [{ id }] = await database.query('SELECT id FROM documents');
+    services.notificationScheduler.emitTap(id);
+  });
+  expect(screen.queryByText(DOCUMENT_TITLE, { includeHiddenElements: true })).toBeNull();
+
+  await act(async () => services.authenticator.closePrompt('success'));
+
+  expect(await screen.findByRole('heading', { name: DOCUMENT_TITLE })).toBeOnTheScreen();
+});
+
+test('keeps a share that launched the app until the unlock', async () => {
+  const services = createTestServices();
+  await enableLock(services);
+  await CAPTURE_SCENARIOS['incoming-share'](services);
+  services.authenticator.result = 'manual';
+  await renderApp(services);
+  expect(services.incomingShares.pendingFiles).toHaveLength(1);
+
+  await act(async () => services.authenticator.closePrompt('success'));
+
+  expect(await screen.findByRole('button', { name: /^Save to/ })).toBeOnTheScreen();
 });
 
 test('unlocks on a retry after a failed prompt', async () => {

@@ -38,7 +38,9 @@ export function PurchaseFooter() {
   useEffect(() => void loadProduct(), [loadProduct]);
 
   const productFailure = product === 'timeout' || product === 'unreachable' ? product : null;
-  const outcome = requestOutcome ?? (isPending ? 'pending' : productFailure);
+  // A request that timed out can still turn into a pending purchase.
+  const isPendingShown = isPending && (requestOutcome === null || requestOutcome === 'timeout');
+  const outcome = isPendingShown ? 'pending' : (requestOutcome ?? productFailure);
   const isRestoring = request.isBusy && requestName === 'restore';
 
   function reloadProduct(): void {

@@ -5,6 +5,7 @@ import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Share from 'lucide-react-native/icons/share';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { ShelfIllustration } from '@/components/Library/ShelfIllustration';
+import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -18,19 +19,18 @@ export function PurchaseOffer({ documentCount }: { documentCount: number }) {
   return (
     <>
       {isAtLimit ? (
-        <ListCard>
-          <ListRow
-            icon={FileCheck}
-            title={`Your ${FREE_DOCUMENT_LIMIT} free documents are used`}
-            subtitle="Anything you’ve scanned is kept. Unlock Duefolio, or delete a document, to save more."
-          />
-          <ListRow
+        <EmptyState
+          icon={FileCheck}
+          title={`Your ${FREE_DOCUMENT_LIMIT} free documents are used`}
+          message="Anything you’ve scanned is kept. To save more, unlock Duefolio or delete a document."
+        >
+          <Button
+            label="Export your documents"
+            variant="secondary"
             icon={Share}
-            title="Export your documents"
-            subtitle="Always free"
             onPress={() => navigation.navigate('Export', {})}
           />
-        </ListCard>
+        </EmptyState>
       ) : (
         <EmptyState
           illustration={<ShelfIllustration />}

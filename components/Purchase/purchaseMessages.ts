@@ -1,7 +1,7 @@
 import type { PurchaseOutcome } from '@/store/licenseStore';
 
 export const PURCHASE_MESSAGES: Record<PurchaseOutcome, string> = {
-  owned: 'Duefolio is unlocked. Thank you!',
+  owned: 'You have the full version. Thank you!',
   pending: 'Your purchase is waiting for payment or approval. Duefolio unlocks as soon as it goes through.',
   cancelled: 'Cancelled, and nothing was charged. Try again whenever you like.',
   notOwned: 'No purchase was found for this store account. Check that you’re signed in to the right one.',

@@ -39,7 +39,7 @@ export function EraseSheet({ onClose }: { onClose(): void }) {
         <Banner
           icon={CloudAlert}
           tone="warning"
-          message={`The iCloud copy wasn’t deleted, so nothing on this phone was either. ${remoteFailure}`}
+          message={`Couldn’t delete the iCloud copy, so nothing on this phone was deleted. ${remoteFailure}`}
         />
       )}
       <QueryContent query={query}>

@@ -25,7 +25,7 @@ export function LicenseCard({ isLicensed, documentCount }: LicenseStatus) {
       <Card style={styles.licensed}>
         <ListRow
           leading={<IconBox icon={BadgeCheck} size={48} {...getToneColors(colors, 'accent')} />}
-          title="Duefolio is unlocked"
+          title="Full version"
           subtitle={`${formatCount(documentCount, 'document')}, and no limit`}
         />
       </Card>

@@ -21,6 +21,17 @@ export const FLOWS: ScreenshotFlow[] = [
   },
   {
     name: 'settings',
+    scenario: 'household,licensed,synced,icloud-signed-out',
+    async run(page, capture) {
+      await pressControl(page, 'Settings');
+      await pressControl(page, 'Delete all data');
+      await capture('erase-icloud');
+      await pressControl(page, 'Delete here and in iCloud');
+      await capture('erase-icloud-failed');
+    },
+  },
+  {
+    name: 'settings',
     scenario: 'licensed,android',
     async run(page, capture) {
       await pressControl(page, 'Settings');
