@@ -13,7 +13,7 @@ export interface DaySummary {
 /** Has an entry for each day with a deadline. */
 export type DaySummaries = Map<CalendarDate, DaySummary>;
 
-/** Counts come from the (done, at) index alone, and at most `MAX_MARKER_COUNT` rows a day are joined. */
+/** Counts come from the deadlines_by_day index alone, and at most `MAX_MARKER_COUNT` rows a day are joined. */
 export async function getDaySummaries(executor: SqlExecutor, year: string): Promise<DaySummaries> {
   const rows = await executor.query<{ day: CalendarDate; deadlineCount: number; markers: string }>(
     `SELECT day, deadlineCount, (
@@ -21,14 +21,14 @@ export async function getDaySummaries(executor: SqlExecutor, year: string): Prom
          SELECT colour, done FROM deadlines
            CROSS JOIN documents ON documents.id = documentId
            CROSS JOIN binders ON binders.id = binderId
-         WHERE done IN (0, 1) AND at BETWEEN day AND day || 'T23:59' ORDER BY done, at LIMIT ?
+         WHERE substr(at, 1, 10) = day ORDER BY done, at LIMIT ?
        )
      ) AS markers
      FROM (
        SELECT substr(at, 1, 10) AS day, count(*) AS deadlineCount FROM deadlines
-       WHERE done IN (0, 1) AND at BETWEEN ? AND ? GROUP BY day
+       WHERE day BETWEEN ? AND ? GROUP BY day
      )`,
-    [MAX_MARKER_COUNT, `${year}-01-01`, `${year}-12-31T23:59`],
+    [MAX_MARKER_COUNT, `${year}-01-01`, `${year}-12-31`],
   );
   return new Map(
     rows.map(({ day, deadlineCount, markers }) => [

@@ -65,14 +65,9 @@ export function listOverdueDeadlines(
   return queryDeadlines(executor, 'done = 0 AND at < ?', [today, limit], 'at DESC LIMIT ?');
 }
 
-/** Includes done deadlines. Naming both values of `done` lets SQLite use the (done, at) index. */
+/** Includes done deadlines. */
 export function listDeadlinesOn(executor: SqlExecutor, date: CalendarDate): Promise<DeadlineSummary[]> {
-  return queryDeadlines(
-    executor,
-    'done IN (0, 1) AND at BETWEEN ? AND ?',
-    [date, getLastMinute(date)],
-    'at, deadlines.rowid',
-  );
+  return queryDeadlines(executor, 'substr(at, 1, 10) = ?', [date], 'at, deadlines.rowid');
 }
 
 /**

@@ -18,6 +18,7 @@ CREATE TABLE deadlines (
 );
 CREATE INDEX deadlines_by_document ON deadlines (documentId);
 CREATE INDEX deadlines_by_state ON deadlines (done, at);
+CREATE INDEX deadlines_by_day ON deadlines (substr(at, 1, 10), done, at, documentId);
 CREATE INDEX deadlines_by_lead_date ON deadlines (done, ${LEAD_DATE_EXPRESSION});
 CREATE INDEX deadlines_by_direct_debit ON deadlines (done, isDirectDebit, at) WHERE isDirectDebit = 1;
 CREATE INDEX deadlines_by_notification ON deadlines (notificationId) WHERE notificationId IS NOT NULL;
