@@ -1,18 +1,20 @@
-import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { getDocumentAsync } from 'expo-document-picker';
 import type { BackupPicker } from '@/core/ports/backupPicker';
 import { fileSystem } from './fileSystem';
 
 export function createBackupPicker(): BackupPicker {
   return {
     async pickBackup() {
-      const { result: file } = await File.pickFileAsync();
-      if (!file) return null;
+      // A restore seeks, which the content URI of a cloud provider may not allow, so it reads a local copy.
+      const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+      const uri = assets?.[0]?.uri;
+      if (uri === undefined) return null;
+      const reader = fileSystem.openReader(uri);
       return {
-        openReader: () => fileSystem.openReader(file.uri),
-        release() {
-          // iOS returns a file:// copy in the app's own directory, Android the content:// URI of the original.
-          if (Platform.OS === 'ios' && file.exists) file.delete();
+        ...reader,
+        close() {
+          reader.close();
+          fileSystem.delete(uri);
         },
       };
     },

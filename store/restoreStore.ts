@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Archive } from '@/core/archive/Archive';
-import { readBackupHeader, unlockBackup } from '@/core/backup/readBackup';
+import { readHeader } from '@/core/backup/backupHeader';
+import { unlockBackup } from '@/core/backup/readBackup';
 import {
   replaceUnreadableArchive,
   restoreArchive,
@@ -8,7 +9,7 @@ import {
   type RestoreSource,
 } from '@/core/backup/restoreSource';
 import { getUserMessage } from '@/core/errors';
-import type { PickedBackup } from '@/core/ports/backupPicker';
+import type { FileReader } from '@/core/ports/fileSystem';
 import type { Services } from '@/core/ports/services';
 import { findRemoteCopy } from '@/core/sync/syncSetup';
 import { createTransferRunner } from './transferProgress';
@@ -36,10 +37,10 @@ export interface RestoreState {
 export function createRestoreStore(services: Services, archive: Archive | null) {
   return createStore<RestoreState>((set, get) => {
     const runner = createTransferRunner((progress) => set({ progress: progress ?? 0 }));
-    let file: PickedBackup | null = null;
+    let file: FileReader | null = null;
 
     function finish(step: RestoreStep): void {
-      file?.release();
+      file?.close();
       file = null;
       set({ step });
     }
@@ -59,7 +60,7 @@ export function createRestoreStore(services: Services, archive: Archive | null) 
     async function pickFile(): Promise<void> {
       file = await services.backupPicker.pickBackup();
       if (!file) return;
-      await readBackupHeader(services.crypto, file);
+      readHeader(services.crypto, file);
       set({ step: { name: 'enterPassphrase' } });
     }
 

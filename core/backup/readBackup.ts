@@ -1,9 +1,8 @@
 import { throwIfCancelled } from '@/core/errors';
-import type { PickedBackup } from '@/core/ports/backupPicker';
 import type { CryptoProvider } from '@/core/ports/cryptoProvider';
 import type { FileReader } from '@/core/ports/fileSystem';
 import { listFilePaths, type RecordFile } from '@/core/records/record';
-import { countFileChunks } from '@/core/records/recordFiles';
+import { countFileChunks, drainChunks } from '@/core/records/recordFiles';
 import { decodeEnvelope } from '@/core/records/recordSchema';
 import { createYielder, type TransferOptions } from '@/core/records/transferQueue';
 import { DamagedBackupError } from './backupErrors';
@@ -16,9 +15,9 @@ import {
 } from './backupFrames';
 import { deriveBackupKey, readHeader } from './backupHeader';
 
-/** A backup file whose passphrase was accepted. Its frames are not verified yet. */
+/** An open backup file whose passphrase was accepted. Its frames are not verified yet. */
 export interface UnlockedBackup {
-  file: PickedBackup;
+  reader: FileReader;
   cipher: BackupCipher;
 }
 
@@ -33,68 +32,52 @@ interface ScanOptions extends TransferOptions {
   onFile?(path: string, chunks: AsyncIterable<Uint8Array>): Promise<void>;
 }
 
-export async function withReader<Result>(
-  file: PickedBackup,
-  read: (reader: FileReader) => Result | Promise<Result>,
-) {
-  const reader = file.openReader();
-  try {
-    return await read(reader);
-  } finally {
-    reader.close();
-  }
-}
-
-/** Throws `UserFacingError` if `file` is not a backup that this release can read. */
-export function readBackupHeader(crypto: CryptoProvider, file: PickedBackup): Promise<Uint8Array> {
-  return withReader(file, (reader) => readHeader(crypto, reader));
-}
-
-/** Throws `WrongPassphraseError`. */
+/** Throws `WrongPassphraseError`, or another `UserFacingError` if the header is not that of a readable backup. */
 export async function unlockBackup(
   crypto: CryptoProvider,
-  file: PickedBackup,
+  reader: FileReader,
   passphrase: string,
 ): Promise<UnlockedBackup> {
-  const key = await deriveBackupKey(crypto, await readBackupHeader(crypto, file), passphrase);
-  return { file, cipher: { crypto, key } };
+  const key = await deriveBackupKey(crypto, readHeader(crypto, reader), passphrase);
+  return { reader, cipher: { crypto, key } };
 }
 
 /** Authenticates and validates every frame, holding one at a time. Throws if the file is damaged or truncated. */
-export function scanBackup({ file, cipher }: UnlockedBackup, { signal, onProgress, onFile }: ScanOptions) {
-  return withReader(file, async (reader): Promise<BackupIndex> => {
-    const frames = new FrameReader(reader, cipher);
-    const yieldIfDue = createYielder();
-    async function reportProgress(): Promise<void> {
-      onProgress?.(frames.offset / reader.byteCount);
-      await yieldIfDue();
-      throwIfCancelled(signal);
-    }
-    async function* readChunks(recordFile: RecordFile): AsyncGenerator<Uint8Array> {
-      for (let chunkIndex = 0; chunkIndex < countFileChunks(recordFile); chunkIndex++) {
-        yield frames.readFrame(FRAME_TYPES.chunk, (chunk) => chunk);
-        await reportProgress();
-      }
-    }
-
-    const binderOffsets: number[] = [];
-    const recordOffsets: number[] = [];
-    const storedPaths = new Set<string>();
-    while (frames.peekType() !== FRAME_TYPES.end) {
-      const { offset } = frames;
-      const { record, files } = frames.readFrame(FRAME_TYPES.record, decodeEnvelope);
-      (record.table === 'binders' ? binderOffsets : recordOffsets).push(offset);
-      for (const recordFile of files) {
-        const chunks = readChunks(recordFile);
-        await onFile?.(recordFile.path, chunks);
-        while (!(await chunks.next()).done);
-        storedPaths.add(recordFile.path);
-      }
-      if (!record.values || !listFilePaths(record).every((path) => storedPaths.has(path))) {
-        throw new DamagedBackupError(offset);
-      }
+export async function scanBackup(
+  { reader, cipher }: UnlockedBackup,
+  { signal, onProgress, onFile }: ScanOptions,
+): Promise<BackupIndex> {
+  const frames = new FrameReader(reader, cipher);
+  const yieldIfDue = createYielder();
+  async function reportProgress(): Promise<void> {
+    onProgress?.(frames.offset / reader.byteCount);
+    await yieldIfDue();
+    throwIfCancelled(signal);
+  }
+  async function* readChunks(file: RecordFile): AsyncGenerator<Uint8Array> {
+    for (let chunkIndex = 0; chunkIndex < countFileChunks(file); chunkIndex++) {
+      yield frames.readFrame(FRAME_TYPES.chunk, (chunk) => chunk);
       await reportProgress();
     }
-    return { ...frames.readFrame(FRAME_TYPES.end, decodeTrailer), binderOffsets, recordOffsets };
-  });
+  }
+
+  const binderOffsets: number[] = [];
+  const recordOffsets: number[] = [];
+  const storedPaths = new Set<string>();
+  while (frames.peekType() !== FRAME_TYPES.end) {
+    const { offset } = frames;
+    const { record, files } = frames.readFrame(FRAME_TYPES.record, decodeEnvelope);
+    (record.table === 'binders' ? binderOffsets : recordOffsets).push(offset);
+    for (const file of files) {
+      const chunks = readChunks(file);
+      await onFile?.(file.path, chunks);
+      await drainChunks(chunks);
+      storedPaths.add(file.path);
+    }
+    if (!record.values || !listFilePaths(record).every((path) => storedPaths.has(path))) {
+      throw new DamagedBackupError(offset);
+    }
+    await reportProgress();
+  }
+  return { ...frames.readFrame(FRAME_TYPES.end, decodeTrailer), binderOffsets, recordOffsets };
 }

@@ -13,7 +13,7 @@ import { decodeEnvelope } from '@/core/records/recordSchema';
 import { createYielder, runForegroundTransfer, type TransferOptions } from '@/core/records/transferQueue';
 import { FRAME_TYPES, FrameReader } from './backupFrames';
 import { LAST_BACKUP_SETTING } from './backupStatus';
-import { scanBackup, withReader, type BackupIndex, type UnlockedBackup } from './readBackup';
+import { scanBackup, type BackupIndex, type UnlockedBackup } from './readBackup';
 
 /** The share of the progress bar that the attachments take; the rows take the rest. */
 const FILE_PROGRESS_SHARE = 0.8;
@@ -86,20 +86,14 @@ export function restoreBackup(
           await attachments.write(chunks, path);
         },
       });
-      return await withReader(backup.file, (reader) =>
-        database.write(async (transaction) => {
-          const previousCount = await countDocuments(transaction);
-          await raiseClock(transaction, services.clock.getNow().getTime());
-          await mergeRows(transaction, {
-            ...options,
-            index,
-            writtenPaths,
-            frames: new FrameReader(reader, backup.cipher),
-          });
-          if (previousCount === 0) await setSetting(transaction, LAST_BACKUP_SETTING, index.createdAt);
-          return (await countDocuments(transaction)) - previousCount;
-        }),
-      );
+      const frames = new FrameReader(backup.reader, backup.cipher);
+      return await database.write(async (transaction) => {
+        const previousCount = await countDocuments(transaction);
+        await raiseClock(transaction, services.clock.getNow().getTime());
+        await mergeRows(transaction, { ...options, index, writtenPaths, frames });
+        if (previousCount === 0) await setSetting(transaction, LAST_BACKUP_SETTING, index.createdAt);
+        return (await countDocuments(transaction)) - previousCount;
+      });
     } finally {
       await attachments.discard([...writtenPaths]);
       await attachments.deleteReleasedFiles();

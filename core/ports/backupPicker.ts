@@ -1,12 +1,6 @@
 import type { FileReader } from './fileSystem';
 
-export interface PickedBackup {
-  openReader(): FileReader;
-  /** Deletes the picker's copy of the file, if it made one. The user's file stays. */
-  release(): void;
-}
-
 export interface BackupPicker {
-  /** Returns null if the user cancels. */
-  pickBackup(): Promise<PickedBackup | null>;
+  /** Returns the chosen file, open, or null if the user cancels. `close` also deletes a copy that the picker made. */
+  pickBackup(): Promise<FileReader | null>;
 }

@@ -36,11 +36,16 @@ export async function listMissingFilePaths(
   return missingPaths;
 }
 
+/** Reads and discards the remaining chunks, which authenticates them. */
+export async function drainChunks(chunks: AsyncIterator<Uint8Array>): Promise<void> {
+  let isDone = false;
+  while (!isDone) isDone = (await chunks.next()).done ?? false;
+}
+
 /** Decrypts the whole attachment, one chunk at a time, to find out whether it is intact. */
 export async function isFileReadable({ attachments }: Archive, path: string): Promise<boolean> {
-  const chunks = attachments.readChunks(path);
   try {
-    while (!(await chunks.next()).done);
+    await drainChunks(attachments.readChunks(path));
     return true;
   } catch (error) {
     if (error instanceof DamagedAttachmentError) return false;

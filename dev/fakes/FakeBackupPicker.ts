@@ -1,4 +1,5 @@
-import type { BackupPicker, PickedBackup } from '@/core/ports/backupPicker';
+import type { BackupPicker } from '@/core/ports/backupPicker';
+import type { FileReader } from '@/core/ports/fileSystem';
 import type { RuntimeServices } from './createFakeServices';
 
 /** Picks `fileUri`; null stands for a cancelled picker. */
@@ -7,16 +8,20 @@ export class FakeBackupPicker implements BackupPicker {
 
   constructor(private readonly runtime: Pick<RuntimeServices, 'fileSystem'>) {}
 
-  async pickBackup(): Promise<PickedBackup | null> {
-    const { fileUri } = this;
-    if (fileUri === null) return null;
-    let isReleased = false;
+  async pickBackup(): Promise<FileReader | null> {
+    if (this.fileUri === null) return null;
+    const reader = this.runtime.fileSystem.openReader(this.fileUri);
+    let isClosed = false;
     return {
-      openReader: () => {
-        if (isReleased) throw new Error(`The picked copy of ${fileUri} was released`);
-        return this.runtime.fileSystem.openReader(fileUri);
+      byteCount: reader.byteCount,
+      read(offset, length) {
+        if (isClosed) throw new Error('The picked file is closed');
+        return reader.read(offset, length);
       },
-      release: () => void (isReleased = true),
+      close() {
+        isClosed = true;
+        reader.close();
+      },
     };
   }
 }

@@ -1,20 +1,26 @@
 import type { Archive } from '@/core/archive/Archive';
 import { writeBackup } from '@/core/backup/writeBackup';
-import { readFileBytes, writeFileChunks } from '@/core/files/fileChunks';
+import { concatBytes } from '@/core/bytes';
+import { writeFileChunks } from '@/core/files/fileChunks';
+import type { FileReader } from '@/core/ports/fileSystem';
 import type { FakeServices } from '../fakes/createFakeServices';
-import { FakeDirectoryPicker } from '../fakes/FakeDirectoryPicker';
-import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 
 export const SAMPLE_PASSPHRASE = 'correct horse battery';
 
 /** Returns a backup of `archive` under `SAMPLE_PASSPHRASE`. */
 export async function createBackupBytes(archive: Archive): Promise<Uint8Array> {
-  const fileSystem = new MemoryFileSystem();
-  const directory = await new FakeDirectoryPicker(fileSystem).pickDirectory();
-  if (!directory) throw new Error('FakeDirectoryPicker returned no directory');
-  await writeBackup(archive, { directory, passphrase: SAMPLE_PASSPHRASE });
-  const [uri = ''] = fileSystem.files.keys();
-  return readFileBytes(fileSystem, uri);
+  const chunks: Uint8Array[] = [];
+  const file = { write: (bytes: Uint8Array) => void chunks.push(bytes), close() {}, delete() {} };
+  await writeBackup(archive, { directory: { createFile: () => file }, passphrase: SAMPLE_PASSPHRASE });
+  return concatBytes(chunks);
+}
+
+export function toFileReader(bytes: Uint8Array): FileReader {
+  return {
+    byteCount: bytes.length,
+    read: (offset, length) => bytes.subarray(offset, offset + length),
+    close() {},
+  };
 }
 
 /** Makes `bytes` the file that the backup picker returns. */

@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 import { unlockBackup } from '@/core/backup/readBackup';
 import { restoreBackup } from '@/core/backup/restoreBackup';
-import { writeBackup } from '@/core/backup/writeBackup';
 import type { DatabaseDriver } from '@/core/ports/databaseDriver';
 import { SyncStoreError } from '@/core/ports/syncStore';
 import { synchronize } from '@/core/sync/synchronize';
 import { enableSync } from '@/core/sync/syncSetup';
-import { FakeDirectoryPicker } from '../fakes/FakeDirectoryPicker';
 import { FakeSyncKeychain } from '../fakes/FakeSyncKeychain';
-import { MemoryFileSystem } from '../fakes/MemoryFileSystem';
 import { FakeSyncStore } from '../FakeSyncStore';
+import { createBackupBytes, SAMPLE_PASSPHRASE, toFileReader } from '../samples/sampleBackup';
 import { History } from './History';
 import { assertFullySynced, assertValidArchive } from './invariants';
 import { Random } from './Random';
@@ -59,13 +57,8 @@ async function runWithFaults(
 
 /** Backs up `source` now, and returns a function that restores that backup on any device. */
 async function createBackup({ history, random }: Simulation, source: SimulatedDevice) {
-  const fileSystem = new MemoryFileSystem();
-  const directory = await new FakeDirectoryPicker(fileSystem).pickDirectory();
-  assert.ok(directory);
-  await writeBackup(source.archive, { directory, passphrase: 'simulation' });
-  const [uri = ''] = fileSystem.files.keys();
-  const file = { openReader: () => fileSystem.openReader(uri), release() {} };
-  const backup = await unlockBackup(source.archive.services.crypto, file, 'simulation');
+  const reader = toFileReader(await createBackupBytes(source.archive));
+  const backup = await unlockBackup(source.archive.services.crypto, reader, SAMPLE_PASSPHRASE);
   const listIds = async ({ archive }: SimulatedDevice) =>
     (
       await archive.database.query<{ id: string }>(
