@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { seedLargeArchive } from '@/dev/benchmarks/largeArchive';
 import { addBinder, addLetter } from '@/dev/samples/libraryFixtures';
 import { openLibrary } from '@/test/openLibrary';
 import { pressControl, typeText } from '@/test/renderApp';
@@ -47,6 +48,17 @@ test('"See all" on Home lists the documents of every binder', async () => {
 
   await screen.findByRole('heading', { name: 'All documents' });
   await waitForRows(['Tyres', 'Boiler cover', 'Gas bill']);
+});
+
+test('decrypts only the thumbnails of rows near the viewport', async () => {
+  const { fileSystem } = await openLibrary((archive) => seedLargeArchive(archive, { documentCount: 100 }));
+  const openReader = jest.spyOn(fileSystem, 'openReader');
+
+  await pressControl('All documents');
+  await screen.findByText('Sender 8 letter 8');
+
+  await waitFor(() => expect(openReader).toHaveBeenCalled());
+  expect(openReader.mock.calls.length).toBeLessThan(25);
 });
 
 test('filters by year', async () => {

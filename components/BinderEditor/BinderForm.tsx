@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Spine } from '@/components/Library/Spine';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiscardGuard, leaveScreen } from '@/components/ui/DiscardGuard';
@@ -14,6 +16,8 @@ import type { BinderInput } from '@/models/binder';
 import { ColourPicker, IconPicker } from './AppearancePickers';
 import { DeleteBinderSheet } from './DeleteBinderSheet';
 import { ParentField } from './ParentField';
+
+const PREVIEW_SPINE_SIZE = { width: 48, height: 204 };
 
 interface BinderFormProps {
   binders: CountedBinder[];
@@ -51,20 +55,25 @@ export function BinderForm({ binders, binder, initialInput, onSave }: BinderForm
       leading={<CloseButton />}
       footer={<Button label={binder ? 'Save' : `Create ${noun}`} isBusy={save.isBusy} onPress={save.run} />}
     >
-      <Card isPadded>
-        <TextField
-          label="Name"
-          placeholder="Utilities, Car, School…"
-          value={input.name}
-          error={errors.name}
-          onChangeText={(name) => updateInput({ name })}
-        />
-        <LeadDaysField
-          initialValue={initialInput.leadDays}
-          hint="You are reminded this many days before a deadline, and again on the day."
-          error={errors.leadDays}
-          onChange={(leadDays) => updateInput({ leadDays })}
-        />
+      <Card isPadded style={styles.mainCard}>
+        <View style={styles.fields}>
+          <TextField
+            label="Name"
+            placeholder="Utilities, Car, School…"
+            value={input.name}
+            error={errors.name}
+            onChangeText={(name) => updateInput({ name })}
+          />
+          <LeadDaysField
+            initialValue={initialInput.leadDays}
+            hint="You are reminded this many days before a deadline, and again on the day."
+            error={errors.leadDays}
+            onChange={(leadDays) => updateInput({ leadDays })}
+          />
+        </View>
+        <View aria-hidden>
+          <Spine binder={input} {...PREVIEW_SPINE_SIZE} />
+        </View>
       </Card>
       <ParentField
         binders={binders}
@@ -91,3 +100,8 @@ export function BinderForm({ binders, binder, initialInput, onSave }: BinderForm
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  mainCard: { flexDirection: 'row', alignItems: 'center' },
+  fields: { flex: 1, gap: 14 },
+});

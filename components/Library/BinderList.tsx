@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { BinderIcon } from '@/components/ui/BinderMarks';
 import { ListCard } from '@/components/ui/Card';
@@ -9,6 +10,8 @@ import type { BinderSummary, NextDeadline } from '@/core/binders/binderSummaries
 import { getCalendarDate } from '@/models/calendarDate';
 import { formatCount } from '@/models/formatters';
 import { getDeadlineTone } from './deadlineTone';
+
+const MIN_WIDTH_FOR_BADGE_AND_CHEVRON = 360;
 
 function DueBadge({ deadline }: { deadline: NextDeadline }) {
   const { formatDate } = useFormatters();
@@ -28,6 +31,7 @@ function formatContents({ totalDocumentCount, childCount }: BinderSummary): stri
 
 export function BinderList({ binders }: { binders: BinderSummary[] }) {
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_BADGE_AND_CHEVRON;
   return (
     <ListCard>
       {binders.map((binder) => (
@@ -37,6 +41,7 @@ export function BinderList({ binders }: { binders: BinderSummary[] }) {
           title={binder.name}
           subtitle={formatContents(binder)}
           trailing={binder.nextDeadline && <DueBadge deadline={binder.nextDeadline} />}
+          hasChevron={!(isNarrow && binder.nextDeadline)}
           // `navigate` would replace the parameters of an open Binder screen.
           onPress={() => navigation.dispatch(StackActions.push('Binder', { binderId: binder.id }))}
         />

@@ -29,6 +29,24 @@ test('sizes a spine by the documents of the binder and its descendants', async (
   expect(within(item).getByTestId('spine')).toHaveStyle({ width: 28, height: 136 });
 });
 
+test('a spine grows only when the shelf is in front again', async () => {
+  await openLibrary(async (archive) => {
+    await addBinder(archive, 'Car');
+    await addLetter(archive, await addBinder(archive, 'Utilities'));
+  });
+  const getCarSpine = () => screen.getAllByTestId('spine', { includeHiddenElements: true })[0];
+  await pressControl('Utilities, 1 document');
+  fireEvent(await screen.findByText('Electricity'), 'longPress');
+  await pressControl('Move');
+  await pressControl('Car', 'radio');
+  await screen.findByLabelText('Car, 1 document', { includeHiddenElements: true });
+  expect(getCarSpine()).toHaveStyle({ height: 120 });
+
+  await pressControl('Back');
+
+  expect(getCarSpine()).toHaveStyle({ height: 128 });
+});
+
 test.each([
   ['2027-01-08', 'Late'],
   ['2027-01-10', 'Today'],

@@ -16,6 +16,11 @@ import { BinderList } from './BinderList';
 import { Shelf } from './Shelf';
 import { ShelfIllustration } from './ShelfIllustration';
 
+function formatSubtitle(documentCount: number, binderCount: number): string {
+  if (binderCount === 0) return 'No binders yet';
+  return `${formatCount(documentCount, 'document')} in ${formatCount(binderCount, 'binder')}`;
+}
+
 export function LibraryScreen() {
   const navigation = useNavigation();
   const store = useQueryStore(createShelfStore);
@@ -25,10 +30,7 @@ export function LibraryScreen() {
   return (
     <Screen
       title="Library"
-      subtitle={
-        data &&
-        `${formatCount(data.documentCount, 'document')} in ${formatCount(data.childBinders.length, 'binder')}`
-      }
+      subtitle={data && formatSubtitle(data.documentCount, data.childBinders.length)}
       actions={<HeaderButton icon={Plus} label="New binder" onPress={openEditor} />}
     >
       <QueryContent query={store}>

@@ -16,8 +16,9 @@ import { MIN_TOUCH_SIZE } from '@/styles/metrics';
 import { ShelfBoard } from './ShelfBoard';
 import { ShelfItem } from './ShelfItem';
 
-/** Lets the shelf and the screen scroll before the drag gesture can claim a touch. */
-const DRAG_ACTIVATION_DISTANCE = 14;
+/** The list's pan gesture must lose to the scroll views until a long press starts a drag, and then beat them. */
+const IDLE_ACTIVATION_DISTANCE = 20;
+const DRAG_ACTIVATION_DISTANCE = 1;
 const MAX_BINDER_COUNT_WITH_PLACEHOLDER = 5;
 
 interface ShelfProps {
@@ -43,6 +44,7 @@ export function Shelf({ binders, onOpen, onReorder, onCreate }: ShelfProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const [isDragging, setIsDragging] = useState(false);
   // The dropped order is shown until the saved order arrives as a new `binders` array.
   const [drop, setDrop] = useState<{ source: BinderSummary[]; result: BinderSummary[] } | null>(null);
   const shownBinders = drop?.source === binders ? drop.result : binders;
@@ -68,12 +70,18 @@ export function Shelf({ binders, onOpen, onReorder, onCreate }: ShelfProps) {
           data={shownBinders}
           keyExtractor={({ id }) => id}
           initialNumToRender={shownBinders.length}
-          activationDistance={DRAG_ACTIVATION_DISTANCE}
+          activationDistance={isDragging ? DRAG_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.spines}
-          onDragBegin={() => haptics.playImpact()}
+          onDragBegin={() => {
+            setIsDragging(true);
+            haptics.playImpact();
+          }}
           onPlaceholderIndexChange={() => haptics.playSelection()}
-          onDragEnd={({ from, to }) => moveBinder(from, to)}
+          onDragEnd={({ from, to }) => {
+            setIsDragging(false);
+            moveBinder(from, to);
+          }}
           renderItem={({ item: binder, drag, isActive }) => {
             const index = shownBinders.indexOf(binder);
             return (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTheme } from '@/context/ThemeContext';
 import { useToday } from '@/context/TodayContext';
 import type { BinderSummary } from '@/core/binders/binderSummaries';
 import { BINDER_COLOURS, getSpineSize } from '@/models/binder';
@@ -35,6 +36,7 @@ function useFocusedValue(value: number): number {
 
 export function ShelfItem(props: ShelfItemProps) {
   const { binder, isDragged, canMoveLeft, canMoveRight, onPress, onLongPress, onMove } = props;
+  const { colors } = useTheme();
   const today = useToday();
   const documentCount = useFocusedValue(binder.totalDocumentCount);
   const markerColour = binder.nextDeadline && MARKER_COLOURS[getDeadlineTone(binder.nextDeadline, today)];
@@ -55,8 +57,10 @@ export function ShelfItem(props: ShelfItemProps) {
       style={styles.slot}
     >
       <Animated.View style={liftStyle}>
-        {markerColour && <View style={[styles.marker, { backgroundColor: markerColour }]} />}
         <Spine binder={binder} documentCount={documentCount} {...getSpineSize(documentCount)} />
+        {markerColour && (
+          <View style={[styles.marker, { backgroundColor: markerColour, borderColor: colors.card }]} />
+        )}
       </Animated.View>
     </Touchable>
   );
@@ -64,5 +68,13 @@ export function ShelfItem(props: ShelfItemProps) {
 
 const styles = StyleSheet.create({
   slot: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', paddingHorizontal: 3 },
-  marker: { position: 'absolute', top: -10, right: 5, width: 10, height: 14, borderRadius: 3 },
+  marker: {
+    position: 'absolute',
+    top: -6,
+    right: -5,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 2,
+  },
 });

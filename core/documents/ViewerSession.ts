@@ -54,7 +54,10 @@ export class ViewerSession {
   }
 
   private async decryptPdf(filePath: string): Promise<string> {
-    const uri = this.plaintextUris.get(filePath) ?? (await this.decryptFile(filePath, 'document.pdf'));
+    const cachedUri = this.plaintextUris.get(filePath);
+    // An import can empty the temporary directory while the viewer is open.
+    if (cachedUri !== undefined && this.archive.services.fileSystem.exists(cachedUri)) return cachedUri;
+    const uri = await this.decryptFile(filePath, 'document.pdf');
     this.plaintextUris.set(filePath, uri);
     return uri;
   }

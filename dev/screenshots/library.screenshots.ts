@@ -40,6 +40,7 @@ export const FLOWS: ScreenshotFlow[] = [
       await pressControl(page, 'Library', 'tab');
       await capture('shelf');
       await dragFirstSpine(page);
+      await capture('dragging');
       await page.mouse.up();
       await capture('reordered');
       await pressControl(page, /^All documents/);
