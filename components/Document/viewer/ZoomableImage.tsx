@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -16,6 +16,8 @@ interface ZoomableImageProps {
   viewport: Size;
   isZoomed: boolean;
   onZoomChange(isZoomed: boolean): void;
+  /** Drawn over the image, in viewport coordinates, and zoomed with it. */
+  children?: ReactNode;
 }
 
 /** Zooms with a pinch or a double tap, and pans while zoomed. It resets when `isZoomed` becomes false. */
@@ -26,6 +28,7 @@ export function ZoomableImage({
   viewport,
   isZoomed,
   onZoomChange,
+  children,
 }: ZoomableImageProps) {
   const transform = useSharedValue({ ...IDENTITY_TRANSFORM });
   const animatedStyle = useAnimatedStyle(() => {
@@ -71,6 +74,7 @@ export function ZoomableImage({
             allowDownscaling={false}
             style={styles.content}
           />
+          {children}
         </Animated.View>
       </View>
     </GestureDetector>
