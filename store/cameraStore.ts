@@ -1,10 +1,11 @@
+import { fromByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 import type { Archive } from '@/core/archive/Archive';
 import type { Draft } from '@/core/capture/draft';
 import { discardDrafts } from '@/core/capture/draftRepository';
 import { importDraft } from '@/core/capture/importDraft';
-import { convertToDataUri } from '@/core/capture/pageImage';
 import { CancellationError } from '@/core/errors';
+import { readFileBytes } from '@/core/files/fileChunks';
 import type { ImageFile } from '@/core/ports/imageProcessor';
 import type { Rectangle } from '@/models/page';
 
@@ -35,7 +36,9 @@ export function createCameraStore(archive: Archive, targetDraftId: string | unde
     async setPhoto(image, initialCrop) {
       try {
         const displayImage = await imageProcessor.createJpeg(image.uri, { maxEdge: DISPLAY_EDGE });
-        set({ photo: { ...image, initialCrop, dataUri: convertToDataUri(fileSystem, displayImage) } });
+        const dataUri = `data:image/jpeg;base64,${fromByteArray(readFileBytes(fileSystem, displayImage.uri))}`;
+        fileSystem.delete(displayImage.uri);
+        set({ photo: { ...image, initialCrop, dataUri } });
       } catch (error) {
         fileSystem.delete(image.uri);
         throw error;

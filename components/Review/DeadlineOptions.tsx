@@ -1,5 +1,6 @@
 import { ListCard } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useFormatters } from '@/context/FormattersContext';
 import type { Draft } from '@/core/capture/draft';
 import type { Proposal } from '@/core/capture/proposal';
 
@@ -13,7 +14,11 @@ interface DeadlineOptionsProps {
   onChange(corrections: Draft['corrections']): void;
 }
 
-export function DeadlineOptions({ proposal: { values, extraction }, onChange }: DeadlineOptionsProps) {
+export function DeadlineOptions({ proposal, onChange }: DeadlineOptionsProps) {
+  const { formatDate } = useFormatters();
+  const { values, extraction, expiryDeadlineDate } = proposal;
+  const { title, subtitle } = EXPIRY_OFFERS[extraction.expiryKind];
+  const noticeDate = expiryDeadlineDate === values.expiryDate ? null : expiryDeadlineDate;
   const offeredDate = extraction.expiryDate.value;
   if (values.dueDate === null && offeredDate === null) return null;
   return (
@@ -23,7 +28,8 @@ export function DeadlineOptions({ proposal: { values, extraction }, onChange }: 
       )}
       {offeredDate !== null && (
         <SwitchRow
-          {...EXPIRY_OFFERS[extraction.expiryKind]}
+          title={title}
+          subtitle={noticeDate ? `Give notice by ${formatDate(noticeDate, 'long')}` : subtitle}
           value={values.expiryDate !== null}
           onChange={(isAccepted) => onChange({ expiryDate: isAccepted ? offeredDate : null })}
         />

@@ -1,20 +1,46 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DarkScreen } from '@/components/Capture/DarkScreen';
 import { useBackHandler } from '@/components/Capture/useBackHandler';
 import { useLayoutSize } from '@/components/Capture/useLayoutSize';
+import { PageStatus } from '@/components/Document/viewer/PageStatus';
+import { PageStepper } from '@/components/Document/viewer/PageStepper';
+import { ZoomableImage } from '@/components/Document/viewer/ZoomableImage';
 import { HeaderButton } from '@/components/ui/Header';
 import { Portal } from '@/components/ui/Portal';
 import type { DraftPage } from '@/core/capture/draft';
 import type { PageRegion } from '@/core/extraction/extraction';
 import { fitRectangle } from '@/models/cropFrame';
-import { PageImage } from './PageImage';
-import { ZoomArea } from './ZoomArea';
+import type { Size } from '@/models/page';
+import { RegionHighlight } from './RegionHighlight';
+import { usePageImage } from './usePageImage';
 
-const PAGE_MARGIN = 8;
+function ZoomablePage({
+  page,
+  viewport,
+  region,
+}: {
+  page: DraftPage;
+  viewport: Size;
+  region: PageRegion | null;
+}) {
+  const { uri, error, retry } = usePageImage(page);
+  const [isZoomed, setIsZoomed] = useState(false);
+  if (uri === undefined) return <PageStatus error={error} onRetry={retry} />;
+  return (
+    <ZoomableImage
+      uri={uri}
+      label="Scanned page"
+      imageSize={page}
+      viewport={viewport}
+      isZoomed={isZoomed}
+      onZoomChange={setIsZoomed}
+    >
+      {region && <RegionHighlight region={region} pageFrame={fitRectangle(page, viewport)} />}
+    </ZoomableImage>
+  );
+}
 
 interface DraftPageViewerProps {
   pages: DraftPage[];
@@ -26,39 +52,35 @@ interface DraftPageViewerProps {
 /** Shows a draft's pages full screen while it is mounted. */
 export function DraftPageViewer({ pages, initialPageIndex, region, onClose }: DraftPageViewerProps) {
   const [pageIndex, setPageIndex] = useState(initialPageIndex);
-  const [size, onLayout] = useLayoutSize();
+  const [viewport, onLayout] = useLayoutSize();
   const page = pages[pageIndex];
   useBackHandler(onClose);
   if (!page) return null;
-  const pageSize = fitRectangle(page, size, PAGE_MARGIN);
 
   const footer = pages.length > 1 && (
-    <>
-      {pageIndex > 0 && (
-        <HeaderButton icon={ChevronLeft} label="Previous page" onPress={() => setPageIndex(pageIndex - 1)} />
-      )}
-      <View style={styles.spacer} />
-      {pageIndex < pages.length - 1 && (
-        <HeaderButton icon={ChevronRight} label="Next page" onPress={() => setPageIndex(pageIndex + 1)} />
-      )}
-    </>
+    <View style={styles.stepper}>
+      <PageStepper pageIndex={pageIndex} pageCount={pages.length} onSelect={setPageIndex} />
+    </View>
   );
 
   return (
     <Portal>
       <DarkScreen
-        title={`Page ${pageIndex + 1} of ${pages.length}`}
+        title={`Page ${pageIndex + 1}`}
         subtitle="Pinch or double-tap to zoom"
         leading={<HeaderButton icon={X} label="Close page" onPress={onClose} />}
         footer={footer}
         onBodyLayout={onLayout}
       >
-        <ZoomArea key={pageIndex} size={size} contentSize={pageSize}>
-          <PageImage page={page} size={pageSize} region={region?.pageIndex === pageIndex ? region : null} />
-        </ZoomArea>
+        <ZoomablePage
+          key={pageIndex}
+          page={page}
+          viewport={viewport}
+          region={region?.pageIndex === pageIndex ? region : null}
+        />
       </DarkScreen>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({ spacer: { flex: 1 } });
+const styles = StyleSheet.create({ stepper: { flex: 1 } });

@@ -1,6 +1,8 @@
+import { Image } from 'expo-image';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '@/components/Capture/useLayoutSize';
+import { Thumbnail } from '@/components/ui/Thumbnail';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { DraftPage } from '@/core/capture/draft';
@@ -8,7 +10,8 @@ import { clamp } from '@/models/cropFrame';
 import type { Rectangle } from '@/models/page';
 import { FIXED_COLORS } from '@/styles/colors';
 import { RADII } from '@/styles/metrics';
-import { PageImage } from './PageImage';
+import { RegionHighlight } from './RegionHighlight';
+import { usePageImage } from './usePageImage';
 
 const EXCERPT_HEIGHT = 104;
 
@@ -21,6 +24,7 @@ interface PageExcerptProps {
 /** A strip across the page around `region`, so that a value is seen beside its label. */
 export function PageExcerpt({ page, region, onPress }: PageExcerptProps) {
   const styles = useStyles();
+  const { uri } = usePageImage(page);
   const [{ width }, onLayout] = useLayoutSize();
   const height = (width * page.height) / page.width;
   const regionCentre = (region.y + region.height / 2) * height;
@@ -33,7 +37,12 @@ export function PageExcerpt({ page, region, onPress }: PageExcerptProps) {
       style={styles.excerpt}
     >
       <View style={[styles.page, { top }]}>
-        <PageImage page={page} size={{ width, height }} region={region} />
+        <Thumbnail path={page.thumbnailPath} width={width} height={height}>
+          {uri && (
+            <Image source={{ uri }} cachePolicy="none" accessible={false} style={StyleSheet.absoluteFill} />
+          )}
+        </Thumbnail>
+        <RegionHighlight region={region} pageFrame={{ x: 0, y: 0, width, height }} />
       </View>
       <View style={styles.enlargeIcon}>
         <Maximize2 size={13} color={FIXED_COLORS.white} />

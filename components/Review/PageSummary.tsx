@@ -39,7 +39,7 @@ export function PageSummary(props: PageSummaryProps) {
     <Card style={styles.card}>
       <Touchable aria-label="Enlarge the page" onPress={() => onEnlarge()} style={styles.thumbnail}>
         <Thumbnail path={page.thumbnailPath} width={width} height={height}>
-          {region && <RegionHighlight region={region} pageSize={{ width, height }} />}
+          {region && <RegionHighlight region={region} pageFrame={{ x: 0, y: 0, width, height }} />}
           {isRotating && <ActivityIndicator color={FIXED_COLORS.white} style={styles.spinner} />}
         </Thumbnail>
       </Touchable>

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import type { Rectangle, Size } from '@/models/page';
+import type { Rectangle } from '@/models/page';
 import { FIXED_COLORS } from '@/styles/colors';
 
 const PADDING = 3;
 
-/** Marks `region`, in fractions, on a page that is drawn at `pageSize`. */
-export function RegionHighlight({ region, pageSize }: { region: Rectangle; pageSize: Size }) {
+/** Marks `region`, in fractions, on a page that is drawn at `pageFrame` within the parent. */
+export function RegionHighlight({ region, pageFrame }: { region: Rectangle; pageFrame: Rectangle }) {
   const position = {
-    left: region.x * pageSize.width - PADDING,
-    top: region.y * pageSize.height - PADDING,
-    width: region.width * pageSize.width + 2 * PADDING,
-    height: region.height * pageSize.height + 2 * PADDING,
+    left: pageFrame.x + region.x * pageFrame.width - PADDING,
+    top: pageFrame.y + region.y * pageFrame.height - PADDING,
+    width: region.width * pageFrame.width + 2 * PADDING,
+    height: region.height * pageFrame.height + 2 * PADDING,
   };
   return <View testID="highlight" style={[styles.highlight, position]} />;
 }

@@ -8,16 +8,8 @@ import { useFormatters } from '@/context/FormattersContext';
 import type { DraftReview } from '@/core/capture/draftReview';
 import { getFieldRegion, listAlternativeValues } from '@/core/capture/fieldCandidates';
 import { getFieldStatus, type ProposedFieldName } from '@/core/capture/fieldStatus';
-import type { Proposal } from '@/core/capture/proposal';
 import { FieldStatusMark } from './FieldStatusMark';
 import { PageExcerpt } from './PageExcerpt';
-
-function getFieldLabel(name: ProposedFieldName, { values, extraction }: Proposal): string {
-  if (name === 'binder' && values.binder.id === null) return 'New binder';
-  return name === 'expiryDate' && extraction.expiryKind === 'renewal'
-    ? 'Renewal deadline'
-    : FIELD_LABELS[name];
-}
 
 function getDueDateNote({ draft, proposal: { values, extraction } }: DraftReview): string | null {
   if (values.dueDate !== null)
@@ -50,7 +42,7 @@ export function ReviewField({
   const formatters = useFormatters();
   const { draft, proposal } = review;
   const { values } = proposal;
-  const label = getFieldLabel(name, proposal);
+  const label = name === 'binder' && values.binder.id === null ? 'New binder' : FIELD_LABELS[name];
   const status = getFieldStatus(name, proposal, draft.corrections);
   const region = getFieldRegion(name, proposal);
   const page = region && draft.pages[region.pageIndex];

@@ -20,12 +20,19 @@ import { BatchFailures, BatchProgress } from './BatchStatus';
 import { QueueRow } from './QueueRow';
 import { SaveConfidentButton } from './SaveConfidentButton';
 
+function getSubtitle(draftCount: number, failureCount: number): string | undefined {
+  if (draftCount === 0) return undefined;
+  const draftText = formatCount(draftCount, 'unsaved document');
+  return failureCount > 0 ? `${draftText} · ${failureCount} not added` : draftText;
+}
+
 /** Lists every unsaved draft, with the progress and failures of a running batch. */
 export function ReviewQueueScreen() {
   const navigation = useNavigation();
   const contentPadding = useContentPadding();
   const store = useQueryStore(createReviewQueueStore);
-  const isReading = useSharedStore(createBatchImportStore).progress !== null;
+  const { progress, failures } = useSharedStore(createBatchImportStore);
+  const isReading = progress !== null;
   const [idsToDiscard, setIdsToDiscard] = useState<string[] | null>(null);
   const { data: items = [] } = store;
   const confidentIds = items.filter(({ status }) => status === 'confident').map(({ summary }) => summary.id);
@@ -49,7 +56,7 @@ export function ReviewQueueScreen() {
   return (
     <ScreenFrame
       title="To review"
-      subtitle={items.length > 0 ? formatCount(items.length, 'unsaved document') : undefined}
+      subtitle={getSubtitle(items.length, failures.length)}
       leading={<BackButton />}
       actions={
         items.length > 0 && (

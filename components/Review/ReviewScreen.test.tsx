@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { createPickedFile } from '@/dev/samples/addDocument';
 import { createLetterPdf } from '@/dev/samples/letterPdf';
@@ -98,8 +98,9 @@ test('enlarges the page with its highlight', async () => {
 
   await pressControl('Enlarge the page');
 
-  expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
-  expect(screen.getByTestId('highlight')).toBeOnTheScreen();
+  expect(
+    within(await screen.findByRole('img', { name: 'Scanned page' })).getByTestId('highlight'),
+  ).toBeOnTheScreen();
 });
 
 test('extracts the fields again after a rotation', async () => {
@@ -143,7 +144,11 @@ test('drops the reminders of an expiry offer that is declined', async () => {
 test('notes a direct debit under its due date', async () => {
   await openReview({
     ...SAMPLE_BILL,
-    rows: [['Invoice date', '4 January 2027'], ['Total', '£84.50'], 'We will collect this by direct debit on 1 February 2027.'],
+    rows: [
+      ['Invoice date', '4 January 2027'],
+      ['Total', '£84.50'],
+      'We will collect this by direct debit on 1 February 2027.',
+    ],
   });
 
   expect(screen.getByText(/^Paid by direct debit/)).toBeOnTheScreen();

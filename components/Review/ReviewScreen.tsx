@@ -1,25 +1,22 @@
 import { StackActions, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Footnote } from '@/components/ui/Footnote';
 import { HeaderButton } from '@/components/ui/Header';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { BackButton, CloseButton, Screen } from '@/components/ui/Screen';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toasts';
 import { useAction } from '@/components/ui/useAction';
 import { useQueryStore } from '@/context/ArchiveContext';
-import { useFormatters } from '@/context/FormattersContext';
 import { useServices } from '@/context/ServicesContext';
 import { getReviewStatus, type DraftReview } from '@/core/capture/draftReview';
 import { listUncertainFields } from '@/core/capture/fieldStatus';
-import type { LocalDateTime } from '@/models/calendarDate';
 import { createReviewStore } from '@/store/reviewStore';
 import { LeaveDraftGuard } from './LeaveDraftGuard';
+import { ReminderNote } from './ReminderNote';
 import { ReviewForm } from './ReviewForm';
 import { useSaveAction } from './useSaveAction';
 
@@ -35,19 +32,6 @@ function getSubtitle(review: DraftReview): string {
     case 'confident':
       return 'Ready to save';
   }
-}
-
-function ReminderNote({ reminderTimes }: { reminderTimes: LocalDateTime[] }) {
-  const { formatDate } = useFormatters();
-  const [firstTime] = reminderTimes;
-  if (!firstTime) return null;
-  const dates = reminderTimes.slice(0, 2).map((time) => formatDate(time, 'dayMonth'));
-  return (
-    <Footnote
-      icon={Bell}
-      text={`${dates.length > 1 ? 'Reminders' : 'Reminder'} on ${dates.join(' and ')} at ${formatDate(firstTime, 'time')}`}
-    />
-  );
 }
 
 function useIsOpenedFromQueue(): boolean {

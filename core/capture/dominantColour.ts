@@ -30,7 +30,7 @@ function classifyPixel(red: number, green: number, blue: number): string | null 
 }
 
 /** Returns the most frequent hue, such as a letterhead's, or "white" for a page with almost no colour. */
-export function findDominantColour(rgbaPixels: Uint8Array): string {
+function findDominantColour(rgbaPixels: Uint8Array): string {
   const pixelCounts = new Map<string, number>();
   for (let offset = 0; offset < rgbaPixels.length; offset += 4) {
     const colour = classifyPixel(

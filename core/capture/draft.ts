@@ -5,6 +5,11 @@ import { PAGE_MIME_TYPES, ROTATIONS } from '@/models/page';
 
 const sizeShape = { width: z.number(), height: z.number() };
 
+const pageTextSchema = z.object({
+  ...sizeShape,
+  lines: z.array(z.object({ ...sizeShape, x: z.number(), y: z.number(), text: z.string() })),
+});
+
 const draftPageSchema = z.object({
   ...sizeShape,
   filePath: z.string(),
@@ -15,10 +20,9 @@ const draftPageSchema = z.object({
   rotation: z.literal(ROTATIONS),
   pdfPassword: z.string().nullable(),
   sourceHash: z.string(),
-  text: z.object({
-    ...sizeShape,
-    lines: z.array(z.object({ ...sizeShape, x: z.number(), y: z.number(), text: z.string() })),
-  }),
+  text: pageTextSchema,
+  /** The text at rotation 0, kept while the page is rotated, because OCR is less exact than a PDF's text layer. */
+  unrotatedText: pageTextSchema.optional(),
 });
 
 /** `id` is null for a binder that is created on save. */

@@ -1,9 +1,9 @@
 import type { Archive } from '@/core/archive/Archive';
+import { withPageImage } from '@/core/signatures/pageImage';
 import { ROTATIONS } from '@/models/page';
 import { getPageKey, type DraftPage } from './draft';
 import { getDraft, putDraft, updateDraft } from './draftRepository';
-import { renderStoredPage } from './pageImage';
-import { recognizePage } from './readPages';
+import { OCR_RENDER_EDGE, recognizePage } from './readPages';
 import { storeThumbnail } from './storeThumbnail';
 
 async function updatePages(
@@ -34,24 +34,32 @@ export function movePage(archive: Archive, draftId: string, pageKey: string, off
   });
 }
 
+function createRotatedPage(archive: Archive, page: DraftPage): Promise<DraftPage> {
+  const { unrotatedText = page.text } = page;
+  const rotation = ROTATIONS[ROTATIONS.indexOf(page.rotation) + 1] ?? 0;
+  const rotatedPage = { ...page, rotation, width: page.height, height: page.width };
+  return withPageImage(
+    archive,
+    rotatedPage,
+    async (image) => ({
+      ...rotatedPage,
+      text: rotation === 0 ? unrotatedText : await recognizePage(archive.services, image),
+      unrotatedText: rotation === 0 ? undefined : unrotatedText,
+      thumbnailPath: await storeThumbnail(archive, image.uri),
+    }),
+    OCR_RENDER_EDGE,
+  );
+}
+
 /** Turns a page by 90 degrees clockwise and reads it again. The stored file is unchanged. */
 export async function rotatePage(archive: Archive, draftId: string, pageKey: string): Promise<void> {
-  const { attachments, database, services } = archive;
   const isTargetPage = (page: DraftPage) => getPageKey(page) === pageKey;
-  const page = (await getDraft(database, draftId))?.pages.find(isTargetPage);
+  const page = (await getDraft(archive.database, draftId))?.pages.find(isTargetPage);
   if (!page) return;
-  const rotation = ROTATIONS[ROTATIONS.indexOf(page.rotation) + 1] ?? 0;
-  const { image, embeddedText } = await renderStoredPage(archive, { ...page, rotation });
-  try {
-    const text = embeddedText ?? (await recognizePage(services, image));
-    const thumbnailPath = await storeThumbnail(archive, image.uri);
-    const rotatedPage = { ...page, rotation, text, thumbnailPath, width: page.height, height: page.width };
-    await updatePages(archive, draftId, (pages) =>
-      pages.map((otherPage) => (isTargetPage(otherPage) ? rotatedPage : otherPage)),
-    ).finally(() => attachments.discard([thumbnailPath]));
-  } finally {
-    services.fileSystem.delete(image.uri);
-  }
+  const rotatedPage = await createRotatedPage(archive, page);
+  await updatePages(archive, draftId, (pages) =>
+    pages.map((draftPage) => (isTargetPage(draftPage) ? rotatedPage : draftPage)),
+  ).finally(() => archive.attachments.discard([rotatedPage.thumbnailPath]));
 }
 
 /** Starts a new draft at each of `firstPageKeys`. The first part keeps the draft's id and corrections. */

@@ -36,12 +36,6 @@ export async function recognizePage({ textRecognizer }: Services, image: ImageFi
   return { width: image.width, height: image.height, lines: await textRecognizer.recognizeText(image) };
 }
 
-/** Returns null if the page needs OCR. */
-export async function readEmbeddedText(pdf: PdfFile, pageIndex: number): Promise<PageText | null> {
-  const textLayer = await pdf.getTextLayer(pageIndex);
-  return textLayer && repairTextLayer(textLayer);
-}
-
 async function openPdf(
   services: Services,
   uri: string,
@@ -71,7 +65,8 @@ async function* readPdfPages(
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
       throwIfCancelled(options.signal);
       options.onProgress?.(pageIndex, pageCount);
-      const embeddedText = await readEmbeddedText(pdf, pageIndex);
+      const textLayer = await pdf.getTextLayer(pageIndex);
+      const embeddedText = textLayer && repairTextLayer(textLayer);
       const image = await pdf.renderPage(pageIndex, embeddedText ? THUMBNAIL_EDGE : OCR_RENDER_EDGE);
       try {
         const text = embeddedText ?? (await recognizePage(services, image));

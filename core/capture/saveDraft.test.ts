@@ -1,10 +1,13 @@
 import { listDocumentDeadlines } from '@/core/deadlines/deadlineQueries';
-import { countDocuments, getDocument } from '@/core/documents/documentQueries';
+import { countDocuments, getDocument, listCurrentPages } from '@/core/documents/documentQueries';
 import { createLetterPhoto } from '@/dev/node/letterPhoto';
 import { addDocument, addDraft } from '@/dev/samples/addDocument';
 import { createLetterPdf } from '@/dev/samples/letterPdf';
 import { SAMPLE_BILL } from '@/dev/samples/sampleBill';
 import { createTestArchive } from '@/test/createTestArchive';
+import { getPageKey } from './draft';
+import { createReviewLoader } from './draftReview';
+import { rotatePage } from './editPages';
 import { createProposal, extractDraftFields } from './proposal';
 import { saveDraft } from './saveDraft';
 
@@ -55,4 +58,33 @@ test('saves a draft once when it is saved twice concurrently', async () => {
   await Promise.all([saveDraft(archive, draft, proposal), saveDraft(archive, draft, proposal)]);
 
   expect(await countDocuments(archive.database)).toBe(1);
+});
+
+test('creates the renewal deadline on the last day to give notice', async () => {
+  const { archive } = await createTestArchive();
+  const contract = await createLetterPdf({
+    sender: 'Lumen Broadband',
+    heading: 'Service agreement',
+    rows: [
+      ['Minimum term ends', '30 June 2027'],
+      'The contract renews automatically unless you give 30 days notice.',
+    ],
+  });
+
+  const documentId = await addDocument(archive, contract);
+
+  expect(await listDocumentDeadlines(archive.database, documentId)).toMatchObject([
+    { kind: 'renewal', at: '2027-05-31T09:00' },
+  ]);
+});
+
+test('saves a rotated page', async () => {
+  const { archive } = await createTestArchive();
+  const { id, pages } = await addDraft(archive, await createLetterPdf(SAMPLE_BILL));
+  await rotatePage(archive, id, getPageKey(pages[0]));
+  const { draft, proposal } = await createReviewLoader(archive)(id);
+
+  await saveDraft(archive, draft, proposal);
+
+  expect(await listCurrentPages(archive.database, id)).toMatchObject([{ rotation: 90 }]);
 });

@@ -30,7 +30,7 @@ async function findOrInsertBinder(
 }
 
 async function insertPages(archive: Archive, transaction: Transaction, draft: Draft): Promise<void> {
-  for (const [index, { text: _text, ...content }] of draft.pages.entries()) {
+  for (const [index, { text: _text, unrotatedText: _unrotatedText, ...content }] of draft.pages.entries()) {
     const id = archive.services.crypto.createUuid();
     const page: Page = { ...content, id, documentId: draft.id, index, signedFromPageId: null };
     await insertRow(transaction, 'pages', page);
@@ -38,8 +38,8 @@ async function insertPages(archive: Archive, transaction: Transaction, draft: Dr
 }
 
 /** Returns the deadlines that saving `proposal` creates. */
-export function planDeadlines(archive: Archive, { values, extraction }: Proposal) {
-  const { dueDate, expiryDate, isPaid } = values;
+export function planDeadlines(archive: Archive, { values, extraction, expiryDeadlineDate }: Proposal) {
+  const { dueDate, isPaid } = values;
   const deadlines = [];
   if (dueDate) {
     deadlines.push({
@@ -49,11 +49,11 @@ export function planDeadlines(archive: Archive, { values, extraction }: Proposal
       isDirectDebit: extraction.isDirectDebit,
     });
   }
-  if (expiryDate) {
+  if (expiryDeadlineDate) {
     deadlines.push({
       kind: extraction.expiryKind,
-      date: expiryDate,
-      done: expiryDate < getToday(archive),
+      date: expiryDeadlineDate,
+      done: expiryDeadlineDate < getToday(archive),
       isDirectDebit: false,
     });
   }

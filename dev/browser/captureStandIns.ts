@@ -8,7 +8,7 @@ import { SAMPLE_BILL } from '../samples/sampleBill';
 import { SAMPLE_POLICY } from '../samples/samplePolicy';
 
 const PHOTO_SIZE = { width: 1500, height: 2000 };
-const SHEET_FRAME = { x: 250, y: 293, width: 1000, height: 1414 };
+const SHEET_FRAME = { x: 195, y: 215, width: 1110, height: 1570 };
 const DESK_COLOUR = '#8A6F52';
 
 async function drawBillOnDesk(services: FakeServices, runtime: CanvasRuntime): Promise<Uint8Array> {
@@ -21,7 +21,10 @@ async function drawBillOnDesk(services: FakeServices, runtime: CanvasRuntime): P
   return readFileBytes(runtime.fileSystem, uri);
 }
 
-/** The camera sees a bill, the scanner returns a bill and a policy, and every address ending in .pdf is a bill. */
+/**
+ * The camera sees a bill, and the scanner returns a bill and a policy. An address that ends in .pdf returns a bill,
+ * one that ends in /stalled never answers, and any other returns status 404.
+ */
 export function configureCaptureStandIns(services: FakeServices, runtime: CanvasRuntime): void {
   const { camera, documentScanner, httpClient } = services;
   let photoBytes: Promise<Uint8Array> | undefined;
@@ -39,8 +42,10 @@ export function configureCaptureStandIns(services: FakeServices, runtime: Canvas
     });
   documentScanner.loadPageBytes = () =>
     Promise.all([SAMPLE_BILL, SAMPLE_POLICY].map((letter) => renderLetter(services, letter)));
-  httpClient.loadResource = async (url) =>
-    url.endsWith('.pdf')
+  httpClient.loadResource = async (url) => {
+    if (url.endsWith('/stalled')) return new Promise(() => undefined);
+    return url.endsWith('.pdf')
       ? { contentType: 'application/pdf', bytes: await createLetterPdf(SAMPLE_BILL) }
       : null;
+  };
 }

@@ -58,6 +58,11 @@ export function createBrowserServices(): FakeServices {
   });
   services.filePicker.pickFiles = () => chooseFiles(services);
   services.filePicker.pickPhotos = () => chooseFiles(services, 'image/*');
+  const pickBackup = services.backupPicker.pickBackup.bind(services.backupPicker);
+  services.backupPicker.pickBackup = async () => {
+    services.backupPicker.fileUri ??= (await chooseFiles(services))[0]?.uri ?? null;
+    return pickBackup();
+  };
   services.shareSheet.subscribe(downloadFile);
   configureCaptureStandIns(services, runtime);
   return services;

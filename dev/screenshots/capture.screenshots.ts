@@ -56,6 +56,10 @@ export const FLOWS: ScreenshotFlow[] = [
       await pressControl(page, /^Web address/);
       await download(page, 'http://example.com/bill.pdf');
       await capture('address');
+      await download(page, 'example.com/stalled');
+      await capture('downloading');
+      await pressControl(page, /^Cancel$/);
+      await chooseSource(page, /^Web address/);
       await download(page, 'example.com/missing');
       await waitForText(page, 'Couldn’t download');
       await capture('download-failed');
@@ -115,6 +119,7 @@ export const FLOWS: ScreenshotFlow[] = [
       await pressControl(page, 'Show details of amount');
       await capture('focused');
       await pressControl(page, 'Enlarge the page');
+      await page.getByRole('img', { name: 'Scanned page' }).locator('img').waitFor();
       await capture('enlarged');
       await page.mouse.dblclick(250, 400);
       await capture('zoomed');
@@ -130,6 +135,7 @@ export const FLOWS: ScreenshotFlow[] = [
     scenario: 'empty',
     async run(page, capture) {
       await pressControl(page, 'Scan a document');
+      await waitForText(page, 'Reading on this phone');
       await capture('reading');
       await pressControl(page, 'Arrange or split');
       await pressControl(page, 'Start a new document at page 2', 'checkbox');
