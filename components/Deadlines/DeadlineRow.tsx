@@ -1,9 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { CheckboxMark } from '@/components/ui/CheckboxMark';
 import { Touchable } from '@/components/ui/Touchable';
-import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 import type { Deadline } from '@/models/deadline';
 import { useDoneToggle } from './useDoneToggle';
 
@@ -25,8 +24,6 @@ export function DeadlineRow({
   onPress,
   setDone,
 }: DeadlineRowProps) {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const { id, done } = deadline;
   const toggleDone = useDoneToggle(done, (value) => setDone(id, value));
 
@@ -39,9 +36,7 @@ export function DeadlineRow({
         onPress={() => toggleDone()}
         style={styles.checkboxArea}
       >
-        <View style={[styles.checkbox, done && styles.checked]}>
-          {done && <Check size={14} strokeWidth={3} color={colors.onAccent} />}
-        </View>
+        <CheckboxMark isChecked={done} />
       </Touchable>
       <Touchable onPress={() => onPress()} style={styles.body}>
         <View style={styles.text}>
@@ -61,28 +56,22 @@ export function DeadlineRow({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   checkboxArea: { width: 50, alignItems: 'center', justifyContent: 'center' },
-  checkbox: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 11,
-    borderWidth: 1.5,
-    borderColor: colors.secondaryText,
-  },
-  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  // A wide amount wraps below the text and does not truncate it.
   body: {
     flex: 1,
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 10,
+    rowGap: 4,
     paddingVertical: 10,
     paddingRight: 14,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
   doneTitle: { textDecorationLine: 'line-through' },
-}));
+});
