@@ -5,10 +5,11 @@ import { findDocDateCandidates } from './fields/docDate';
 import { findTypeCandidates } from './fields/documentType';
 import { findDueDateCandidates } from './fields/dueDate';
 import { findExpiryDateCandidates } from './fields/expiryDate';
-import { findHeadings, getSubjectLine } from './fields/headings';
+import { findHeadings, MIN_TITLE_WEIGHT } from './fields/headings';
 import { findNotice } from './fields/notice';
 import { isPaidDocument } from './fields/paymentStatus';
 import { areRelatedNames, findSenderCandidates } from './fields/sender';
+import { getSubjectLine } from './fields/subjectLine';
 import { findTopic } from './fields/topic';
 import { selectCandidate } from './selectCandidate';
 import { hasKeyword } from './text/keywords';
@@ -26,7 +27,10 @@ export function extractFields(input: ExtractionInput): Extraction {
   const typeField = selectCandidate(findTypeCandidates(document, headings));
   const type = typeField.value ?? 'other';
   const heading = headings.find(({ value }) => value === type);
-  const docDate = selectCandidate(findDocDateCandidates(document, type, today));
+  const isReminder = headings.some(
+    ({ segment, weight }) => weight >= MIN_TITLE_WEIGHT && hasKeyword(segment, 'status', 'reminder'),
+  );
+  const docDate = selectCandidate(findDocDateCandidates(document, { type, today, isReminder }));
   const isCreditNote = heading !== undefined && hasKeyword(heading.segment, 'status', 'creditNote');
   const amount = selectCandidate(findAmountCandidates(document, type, isCreditNote));
 

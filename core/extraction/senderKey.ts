@@ -10,7 +10,7 @@ function listLegalForms(): string[] {
 
 const IGNORED_WORDS = new Set(['the', 'and', 'und', ...listLegalForms()]);
 
-/** Returns the words that identify a name: no legal form, accents or punctuation, and "ue" as "u". */
+/** Returns the words that identify a name: no legal form, accents or punctuation, and one spelling of an umlaut. */
 export function listNameWords(name: string): string[] {
   const words =
     foldText(name)
@@ -18,7 +18,7 @@ export function listNameWords(name: string): string[] {
       .match(/[\p{L}\p{N}]+/gu) ?? [];
   const significantWords = words.filter((word) => !IGNORED_WORDS.has(word));
   return (significantWords.length > 0 ? significantWords : words).map((word) =>
-    word.replace(/([aou])e/g, '$1'),
+    word.replace(/ii/g, 'u').replace(/([aou])e/g, '$1'),
   );
 }
 

@@ -1,7 +1,7 @@
 import type { DocumentType } from '@/models/document';
 import type { Money } from '@/models/money';
 import type { AnalyzedDocument } from '../analyzeDocument';
-import type { Candidate } from '../extraction';
+import { MIN_CONFIDENCE_THRESHOLD, type Candidate } from '../extraction';
 import { getRegion } from '../layout/segments';
 import { includesKind } from '../text/keywords';
 import type { AmountMention, AmountRole } from '../values/amountRoles';
@@ -10,7 +10,7 @@ type RoleScores = Partial<Record<AmountRole, number>>;
 
 const BILL_SCORES: RoleScores = {
   payable: 0.92,
-  credit: 0.86,
+  credit: 0.9,
   grossTotal: 0.8,
   total: 0.72,
   premium: 0.62,
@@ -35,7 +35,7 @@ const SCORES_BY_TYPE: Record<DocumentType, RoleScores> = {
   },
   policy: {
     premium: 0.76,
-    payable: 0.74,
+    payable: 0.8,
     grossTotal: 0.72,
     total: 0.64,
     recurring: 0.52,
@@ -116,10 +116,13 @@ export function findAmountCandidates(
   isCreditNote: boolean,
 ): Candidate<Money>[] {
   const roleScores = SCORES_BY_TYPE[type];
+  const isBill = type === 'invoice' || type === 'receipt';
   const counts = new Map<number, number>();
   for (const magnitude of amounts.map(getMagnitude)) counts.set(magnitude, (counts.get(magnitude) ?? 0) + 1);
   const totals = amounts.filter(({ role, segment }) => TOTAL_ROLES.includes(role) && !segment.isProse);
-  const largestMagnitude = (totals.length > 0 ? totals : amounts.filter(({ role }) => role in roleScores))
+  const largestMagnitude = (
+    totals.length > 0 ? totals : amounts.filter(({ role }) => role in roleScores && role !== 'tendered')
+  )
     .map(getMagnitude)
     .reduce((largest, magnitude) => Math.max(largest, magnitude), 0);
   return amounts.flatMap((mention, index) => {
@@ -134,7 +137,15 @@ export function findAmountCandidates(
       ((counts.get(magnitude) ?? 0) > 1 ? 0.03 : 0) +
       (isConfirmedByArithmetic(amounts, index, magnitude) ? 0.08 : 0) -
       (isRoundedLater(amounts, index, magnitude) ? 0.25 : 0);
+    // Without any total keyword, the largest amount of a bill is worth checking.
+    const isFallback = isBill && totals.length === 0 && magnitude === largestMagnitude;
     const amountMinor = isCreditNote || role === 'credit' ? -magnitude : value.amountMinor;
-    return [{ value: { ...value, amountMinor }, confidence, region: getRegion(mention) }];
+    return [
+      {
+        value: { ...value, amountMinor },
+        confidence: isFallback ? Math.max(confidence, MIN_CONFIDENCE_THRESHOLD) : confidence,
+        region: getRegion(mention),
+      },
+    ];
   });
 }

@@ -3,30 +3,35 @@ import type { DocumentType } from '@/models/document';
 import type { AnalyzedDocument } from '../analyzeDocument';
 import type { Candidate } from '../extraction';
 import { getRegion } from '../layout/segments';
-import { countWords } from '../text/keywords';
+import { getMedian } from '../layout/skew';
+import { countWords, getKeywords } from '../text/keywords';
+import { overlapsSpan } from '../text/tokens';
 import { resolveDate, type DateMention } from '../values/dateRoles';
+import { TIME_PATTERN } from '../values/dates';
 
-const TIME_PATTERN = /\b[012]?\d[:h][0-5]\d/;
 /** "Bath, " or "Elsterfeld, den " before a date. */
 const PLACE_PATTERN = /(^|\. )\p{Lu}[\p{L} .'’()/-]{1,40}, ?(\p{Ll}{1,3} )?$/u;
 /** Some bills are dated a few days ahead. */
 const MAX_DAYS_AHEAD = 31;
+/** A date that long before the document's other dates is a birth date or the like. */
+const MAX_YEARS_BEFORE_MEDIAN = 12;
 const SWAPPED_ORDER_CONFIDENCE = 0.3;
 
-function scoreUnlabelled({ segment, start, end }: DateMention, type: DocumentType | null): number {
+function scoreUnlabelled({ segment, start, end }: DateMention, type: DocumentType): number {
   const hasTime = [segment, segment.left, segment.right].some(
     (other) => other && TIME_PATTERN.test(other.text),
   );
   if (type === 'receipt') return hasTime ? 0.86 : segment.isProse ? 0.5 : 0.75;
   const isAtEnd = countWords(segment, end) === 0;
-  if (isAtEnd && PLACE_PATTERN.test(segment.text.slice(0, start))) return 0.84;
+  const textBefore = start === 0 ? `${segment.left?.text ?? ''} ` : segment.text.slice(0, start);
+  if (isAtEnd && PLACE_PATTERN.test(textBefore)) return 0.9;
   if (segment.isProse) return type === 'certificate' ? 0.52 : 0.4;
   if (!isAtEnd || countWords(segment, 0, start) > 0) return 0.55;
   const isTableRow = segment.right !== undefined && (segment.left ?? segment.right.right) !== undefined;
-  return isTableRow ? 0.45 : segment.left ? 0.66 : 0.8;
+  return isTableRow ? (hasTime ? 0.6 : 0.45) : segment.left ? 0.66 : 0.8;
 }
 
-function scoreRole(mention: DateMention, type: DocumentType | null): number {
+function scoreRole(mention: DateMention, type: DocumentType): number {
   const { role, label, segment } = mention;
   switch (role) {
     case 'issue':
@@ -36,6 +41,8 @@ function scoreRole(mention: DateMention, type: DocumentType | null): number {
         label.position === 'above' && /\d\d/.test(segment.below?.text ?? '') && segment.right;
       return isColumnHeader || segment.isProse ? 0.6 : label.wordCount > 1 ? 0.76 : 0.88;
     }
+    case 'dated':
+      return label.position === 'above' ? 0.7 : 0.83;
     case 'unlabelled':
       return scoreUnlabelled(mention, type);
     case 'inspection':
@@ -43,27 +50,49 @@ function scoreRole(mention: DateMention, type: DocumentType | null): number {
     case 'purchase':
       return type === 'warranty' || type === 'receipt' ? 0.65 : 0.52;
     case 'paid':
-      return type === 'receipt' ? 0.78 : 0.3;
+      return type !== 'receipt' ? 0.3 : segment.isProse ? 0.6 : 0.78;
     case 'delivery':
       return type === 'warranty' || type === 'certificate' ? 0.56 : 0.35;
     case 'start':
       return type === 'contract' ? 0.54 : 0.3;
     default:
-      return type === 'receipt' && role === 'unrelated' && !segment.isProse ? 0.55 : 0;
+      return type === 'receipt' && role !== 'end' && !segment.isProse ? 0.55 : 0;
   }
+}
+
+/** A reminder quotes the date of the invoice that it is about. */
+function isQuotedInvoiceDate({ label, role }: DateMention): boolean {
+  const reminderWords = getKeywords(label.source, 'status', 'reminder');
+  const invoiceWords = [
+    ...getKeywords(label.source, 'heading', 'invoice'),
+    ...getKeywords(label.source, 'cue', 'invoice'),
+  ];
+  const namesInvoice = invoiceWords.some((word) => !reminderWords.some((other) => overlapsSpan(word, other)));
+  return namesInvoice && (role === 'issue' || role === 'dated');
+}
+
+interface DocDateContext {
+  type: DocumentType;
+  today: CalendarDate;
+  isReminder: boolean;
 }
 
 export function findDocDateCandidates(
   { dates }: AnalyzedDocument,
-  type: DocumentType | null,
-  today: CalendarDate,
+  { type, today, isReminder }: DocDateContext,
 ): Candidate<CalendarDate>[] {
+  const medianYear = getMedian(dates.flatMap(({ value }) => value.year ?? []));
   const latestDate = addCalendarDays(today, MAX_DAYS_AHEAD);
   return dates.flatMap((mention) => {
     const { date, value, segment, isDayFirst } = mention;
     if (date === null || value.year === null) return [];
     const positionPenalty = (segment.cell.pageIndex === 0 ? 0 : 0.03) + segment.rowFraction * 0.01;
-    const confidence = scoreRole(mention, type) - positionPenalty - (date > latestDate ? 0.25 : 0);
+    const confidence =
+      scoreRole(mention, type) -
+      positionPenalty -
+      (date > latestDate ? 0.25 : 0) -
+      (value.year < medianYear - MAX_YEARS_BEFORE_MEDIAN ? 0.3 : 0) -
+      (isReminder && isQuotedInvoiceDate(mention) ? 0.35 : 0);
     const candidate = { value: date, confidence, region: getRegion(mention) };
     const swappedDate =
       value.separator === '/' && resolveDate({ value, isDayFirst: !isDayFirst }, value.year);

@@ -51,7 +51,7 @@ function resolveYear(mention: DateMention, earliestDate: CalendarDate): Calendar
 
 function scoreStatedDate(mention: DateMention, { type, docDate, today }: DueDateContext): DueDateCandidate[] {
   const { role, label, segment } = mention;
-  if ((role !== 'due' && role !== 'debit') || isDiscountTerm(mention)) return [];
+  if ((role !== 'due' && role !== 'debit' && role !== 'deadline') || isDiscountTerm(mention)) return [];
   const date =
     mention.date ?? resolveYear(mention, docDate.value ?? addCalendarDays(today, -YEARLESS_LOOKBACK_DAYS));
   if (!date) return [];
@@ -59,7 +59,7 @@ function scoreStatedDate(mention: DateMention, { type, docDate, today }: DueDate
     docDate.value !== null &&
     (date < docDate.value || date > addCalendarDays(docDate.value, MAX_PAYMENT_TERM_DAYS));
   const score =
-    (getSubject(label) === 'payment' ? 0.88 : 0.92) -
+    (role === 'deadline' ? 0.53 : getSubject(label) === 'payment' ? 0.88 : 0.92) -
     (isImplausible ? (type === 'invoice' ? 0.35 : 0.5) : 0) -
     (includesKind(label.preceding, 'instalment', 'next') ? 0.2 : 0) -
     (segment.cell.pageIndex > 0 ? 0.07 : 0);

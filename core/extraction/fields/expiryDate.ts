@@ -29,8 +29,9 @@ function scoreStatedDate(
   const scores: Partial<Record<DateRole, number>> = {
     end: includesKind(label.preceding, 'unrelated') ? 0.45 : 0.92,
     periodEnd: type === 'policy' ? 0.84 : 0.6,
+    deadline: type === 'certificate' || type === 'warranty' ? 0.6 : segment.isProse ? 0.4 : 0.7,
     nextInspection: type === 'certificate' ? 0.85 : 0.3,
-    due: isDistant || type === 'warranty' || type === 'certificate' ? 0.75 : 0,
+    due: isDistant ? 0.75 : type === 'warranty' || type === 'certificate' ? 0.55 : 0,
   };
   return (scores[role] ?? 0) - (segment.cell.pageIndex > 0 ? 0.07 : 0);
 }
@@ -47,11 +48,21 @@ function scoreDuration(
   const keywords = [...label.preceding, ...label.following];
   const subject = getSubject(label);
   const isWarranty =
-    includesKind(keywords, 'warranty') || (type === 'warranty' && hasKeyword(segment, 'date', 'warranty'));
+    includesKind(keywords, 'warranty') ||
+    (type === 'warranty' &&
+      (hasKeyword(segment, 'date', 'warranty', 'term') ||
+        includesKind(label.following, 'purchase', 'delivery') ||
+        !segment.isProse));
   const isTerm = subject === 'term' && EXPIRING_TYPES.includes(type);
-  const isExcluded = subject === 'notice' || subject === 'unrelated' || label.preceding[0]?.kind === 'within';
-  if (!(isWarranty || isTerm) || isExcluded) return [];
   const namedRole = ANCHOR_ROLES.find((role) => includesKind(label.following, role) && anchors.has(role));
+  const isTimeLimit = label.preceding[0]?.kind === 'within';
+  if (
+    subject === 'notice' ||
+    subject === 'unrelated' ||
+    !(isWarranty || isTerm) ||
+    (isTimeLimit && type !== 'warranty')
+  )
+    return [];
   const defaultRoles: DateRole[] = type === 'policy' || type === 'contract' ? ['start'] : [...ANCHOR_ROLES];
   const role = namedRole ?? defaultRoles.find((defaultRole) => anchors.has(defaultRole));
   const anchor = (role && anchors.get(role)) ?? docDate;
@@ -66,7 +77,7 @@ function scoreDuration(
     {
       // A term includes its start date, whereas a period after an event starts on the next day.
       value: role === 'start' ? addCalendarDays(anniversary, -1) : anniversary,
-      confidence: score - (isRenewalTerm ? 0.2 : 0),
+      confidence: score - (isRenewalTerm || isTimeLimit ? 0.2 : 0),
       region: getRegion(mention),
     },
   ];

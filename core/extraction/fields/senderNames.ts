@@ -1,6 +1,6 @@
 import type { Mention, Segment } from '../layout/segments';
-import { countWords, getKeywords, hasKeyword } from '../text/keywords';
-import { containsSpan, overlapsSpan, type Span } from '../text/tokens';
+import { countWords, getKeywords, hasKeyword, type Kind } from '../text/keywords';
+import { overlapsSpan, type Span } from '../text/tokens';
 import { findLegalForms } from './legalForms';
 
 export interface NameMention extends Mention<string> {
@@ -9,118 +9,134 @@ export interface NameMention extends Mention<string> {
 
 interface Word extends Span {
   text: string;
+  /** A label or a heading is never part of a name. A common word, such as "Web", can be inside a legal name. */
+  kind: 'capitalised' | 'lowerCase' | 'connector' | 'common' | 'boundary';
 }
 
 const MAX_NAME_WORD_COUNT = 8;
-const NAME_WORD_PATTERN = /^\(?(\p{Lu}|\p{Ll}{1,2}['’-]?\p{Lu}|\d{1,3}\p{Lu}\p{L}*$|[&+]$)/u;
-const LOWER_CASE_WORD_PATTERN = /^\p{Ll}[\p{L}-]+,?$/u;
+const CAPITALISED_PATTERN = /^[("“‘']?(\p{Lu}|\p{Ll}{1,2}['’-]?\p{Lu}|\d{1,3}\p{Lu}\p{L}*$)/u;
+const LOWER_CASE_PATTERN = /^\p{Ll}[\p{L}'’-]+,?$/u;
+/** An abbreviation this early belongs to a title, as in "Dr. med. dent." */
+const MAX_TITLE_OFFSET = 16;
 const CLAUSE_END_PATTERN = /[,;:!?]$/;
+const LABEL_KINDS: Kind<'party'>[] = [
+  'issuerLabel',
+  'recipientLabel',
+  'thirdPartyLabel',
+  'greeting',
+  'closing',
+];
 
-function splitWords({ text }: Segment): Word[] {
-  return Array.from(text.matchAll(/\S+/g), ({ 0: word, index }) => ({
-    text: word,
-    start: index,
-    end: index + word.length,
-  }));
-}
-
-/** Decides which words of one segment can be part of a name. */
-function createWordTests(segment: Segment) {
+function splitWords(segment: Segment): Word[] {
   const organisations = getKeywords(segment, 'party', 'organisation');
+  const headings = getKeywords(segment, 'heading').filter(
+    (heading) => !organisations.some((other) => overlapsSpan(other, heading)),
+  );
+  const labels = [...getKeywords(segment, 'party', ...LABEL_KINDS), ...headings];
   const connectors = getKeywords(segment, 'grammar', 'nameConnector');
-  const stopWords = [
-    ...getKeywords(
-      segment,
-      'party',
-      'notName',
-      'issuerLabel',
-      'recipientLabel',
-      'thirdPartyLabel',
-      'greeting',
-      'closing',
-    ),
-    ...getKeywords(segment, 'heading').filter(
-      (heading) => !organisations.some((other) => overlapsSpan(other, heading)),
-    ),
-  ];
-  const isConnector = (word: Word) =>
-    connectors.some(({ start, end }) => start === word.start && end === word.end);
-  const isStopWord = (word: Word) =>
-    stopWords.some((stopWord) => overlapsSpan(stopWord, word) && stopWord.start <= word.start + 1) ||
-    word.text.includes('@');
-  const isNameWord = (word: Word, allowsLowerCase: boolean) =>
-    !isStopWord(word) &&
-    (NAME_WORD_PATTERN.test(word.text) ||
-      isConnector(word) ||
-      (allowsLowerCase && LOWER_CASE_WORD_PATTERN.test(word.text))) &&
-    !/\d{3}/.test(word.text);
-  return { isConnector, isNameWord };
+  const commonWords = getKeywords(segment, 'party', 'notName');
+
+  function getKind(text: string, span: Span): Word['kind'] {
+    const startsWith = (keyword: Span) => overlapsSpan(keyword, span) && keyword.start <= span.start + 1;
+    if (labels.some(startsWith) || /@|\d{3}|:/.test(text)) return 'boundary';
+    if (/^[&+]$/.test(text) || connectors.some(({ start, end }) => start === span.start && end === span.end))
+      return 'connector';
+    if (
+      /^\p{Ll}+\.$/u.test(text) &&
+      getKeywords(segment, 'grammar', 'abbreviation').some(startsWith) &&
+      span.start < MAX_TITLE_OFFSET
+    )
+      return 'connector';
+    const isCapitalised = CAPITALISED_PATTERN.test(text);
+    if (commonWords.some(startsWith)) return isCapitalised && !text.endsWith('.') ? 'common' : 'boundary';
+    if (isCapitalised) return 'capitalised';
+    return LOWER_CASE_PATTERN.test(text) && !segment.isProse ? 'lowerCase' : 'boundary';
+  }
+
+  return Array.from(segment.text.matchAll(/\S+/g), ({ 0: text, index }) => {
+    const span = { start: index, end: index + text.length };
+    return { ...span, text, kind: getKind(text, span) };
+  });
 }
 
-function createMention(segment: Segment, start: number, end: number, hasLegalForm: boolean): NameMention {
-  const keepsFullStop =
-    hasLegalForm &&
-    /(\.\p{L}|Inc|Co|Corp)$/u.test(segment.text.slice(start, end)) &&
-    segment.text[end] === '.';
-  const value = segment.text.slice(start, keepsFullStop ? end + 1 : end);
-  return { segment, start, end, hasLegalForm, value: hasLegalForm ? value : value.replace(/[,;:.!]+$/, '') };
+/** "The" and "La" can start a name; "and" and "de" cannot. */
+function canStartName({ kind, text }: Word): boolean {
+  return kind === 'capitalised' || kind === 'lowerCase' || (kind === 'connector' && /^[\p{Lu}&]/u.test(text));
 }
 
-/** A letterhead can wrap before its last words: "THE COFFEE BEAN" above "& TEA LEAF LTD". */
-function prependWrappedLine(name: NameMention, form: Span): NameMention[] {
-  const { segment, start } = name;
-  const ownWordCount = countWords(segment, start, form.start);
-  const isFragment =
-    name.value.startsWith('&') ||
-    ownWordCount === 0 ||
-    (ownWordCount === 1 && hasKeyword(segment, 'party', 'organisation') && /^\p{Lu}+ /u.test(name.value));
-  if (!isFragment) return [name];
+/** Reads backwards from a legal form to the first word of the name. */
+function readLegalName(segment: Segment, words: Word[], form: Span): NameMention[] {
+  const formIndex = words.findIndex((word) => word.end > form.start);
+  const precedingWords = words.slice(Math.max(0, formIndex - MAX_NAME_WORD_COUNT), formIndex);
+  const boundaryIndex = precedingWords.findLastIndex(
+    (word, index) =>
+      word.kind === 'boundary' ||
+      (word.kind === 'lowerCase' && formIndex > 3) ||
+      (CLAUSE_END_PATTERN.test(word.text) && index < precedingWords.length - 1),
+  );
+  const nameWords = precedingWords.slice(boundaryIndex + 1);
+  const start = nameWords.find(canStartName)?.start ?? form.start;
+  const hasFullStop =
+    segment.text[form.end] === '.' &&
+    /(\.\p{L}|Inc|Co|Corp)$/u.test(segment.text.slice(form.start, form.end));
+  const value = segment.text.slice(start, hasFullStop ? form.end + 1 : form.end);
+  const name = { segment, start, end: form.end, value, hasLegalForm: true };
+
+  // A letterhead can wrap before its last words: "THE COFFEE HOUSE" above "& BAKERY LTD".
+  const ownWordCount = nameWords.filter((word) => word.start >= start && word.kind !== 'connector').length;
+  const isGenericWord =
+    ownWordCount === 1 && hasKeyword(segment, 'party', 'organisation') && value === value.toUpperCase();
   const { above } = segment;
-  const isContinuation =
+  const isLogoText =
+    ownWordCount === 1 && [segment, above].every((line) => line && line.cell.fontScale > 1.3);
+  const isBelowName =
     start === 0 && above && segment.rowIndex < 6 && /^[\p{L} '’&.-]{3,50}$/u.test(above.text);
-  if (isContinuation) return [{ ...name, value: `${above.text} ${name.value}` }];
+  if (isBelowName && (value.startsWith('&') || ownWordCount === 0 || isGenericWord || isLogoText))
+    return [{ ...name, value: `${above.text} ${value}` }];
   return ownWordCount === 0 ? [] : [name];
 }
 
-/** Returns the names that end in a legal form, and those that start the segment or follow an issuer label. */
+/** Splits `words` into runs that could be a name. */
+function listWordRuns(words: Word[]): Word[][] {
+  const runs: Word[][] = [[]];
+  for (const word of words) {
+    // A heading in capitals can follow a name in the same line.
+    if (/^\p{Lu}{5,}$/u.test(word.text) && /\p{Ll}$/u.test(runs.at(-1)?.at(-1)?.text ?? '')) runs.push([]);
+    const run = runs.at(-1) ?? [];
+    const isNameWord = word.kind !== 'boundary' && word.kind !== 'common';
+    if (isNameWord && (run.length > 0 || canStartName(word))) run.push(word);
+    if (!isNameWord || CLAUSE_END_PATTERN.test(word.text)) runs.push([]);
+  }
+  return runs.filter((run) => run.length > 0 && run.length <= MAX_NAME_WORD_COUNT);
+}
+
+/** Returns the runs of words that start the segment, follow an issuer label or name a kind of organisation. */
+function readPlainNames(segment: Segment, words: Word[]): NameMention[] {
+  const labels = getKeywords(segment, 'party', 'issuerLabel');
+  const organisations = getKeywords(segment, 'party', 'organisation');
+  return listWordRuns(words).flatMap((run) => {
+    const [firstWord] = run;
+    const lastWord = run.findLast(({ kind, text }) => kind !== 'connector' || /^\p{Lu}{2}$/u.test(text));
+    if (!firstWord || !lastWord) return [];
+    const span = { start: firstWord.start, end: lastWord.end };
+    const isCandidate =
+      countWords(segment, 0, span.start) === 0 ||
+      labels.some(({ end }) => end <= span.start && span.start - end <= 3) ||
+      (run.length > 1 && organisations.some((organisation) => overlapsSpan(organisation, span)));
+    const value = segment.text.slice(span.start, span.end).replace(/^["“‘']|[,;.!]$/g, '');
+    // In French and Italian the legal form can come first: "SARL Toitures Morel".
+    const hasLegalForm =
+      run.length > 1 && getKeywords(segment, 'party', 'legalForm').some(({ start }) => start === span.start);
+    return isCandidate || hasLegalForm ? [{ ...span, segment, value, hasLegalForm }] : [];
+  });
+}
+
+/** Returns every name in `segment` that could be the issuer's. */
 export function findNames(segment: Segment): NameMention[] {
   const words = splitWords(segment);
-  const { isConnector, isNameWord } = createWordTests(segment);
-  const isEdgeFiller = (word?: Word) => !!word && isConnector(word) && /^\p{Ll}/u.test(word.text);
-
-  const legalNames = findLegalForms(segment).flatMap((form) => {
-    const formIndex = words.findIndex((word) => word.end > form.start);
-    let first = formIndex;
-    for (
-      let word = words[first - 1];
-      word && formIndex - first < MAX_NAME_WORD_COUNT;
-      word = words[--first - 1]
-    ) {
-      const endsClause =
-        CLAUSE_END_PATTERN.test(word.text) && !(first === formIndex && word.text.endsWith(','));
-      if (endsClause || !isNameWord(word, !segment.isProse && formIndex <= 3)) break;
-    }
-    while (first < formIndex && isEdgeFiller(words[first])) first++;
-    return prependWrappedLine(
-      createMention(segment, words[first]?.start ?? form.start, form.end, true),
-      form,
-    );
-  });
-
-  const labelEnds = getKeywords(segment, 'party', 'issuerLabel').map(({ end }) => end);
-  const plainNames = [0, ...labelEnds].flatMap((offset) => {
-    const first = words.findIndex((word) => word.start >= offset && /\p{L}{2}|\p{Lu}\./u.test(word.text));
-    const nameWords: Word[] = [];
-    for (const word of first < 0 ? [] : words.slice(first, first + MAX_NAME_WORD_COUNT)) {
-      if (!isNameWord(word, offset === 0 && !segment.isProse)) break;
-      nameWords.push(word);
-      if (CLAUSE_END_PATTERN.test(word.text)) break;
-    }
-    while (isEdgeFiller(nameWords.at(-1))) nameWords.pop();
-    const [firstWord, lastWord] = [nameWords[0], nameWords.at(-1)];
-    if (!firstWord || !lastWord || lastWord.text.endsWith(':')) return [];
-    const name = createMention(segment, firstWord.start, lastWord.end, false);
-    return legalNames.some((other) => overlapsSpan(other, name) || containsSpan(name, other)) ? [] : [name];
-  });
+  const legalNames = findLegalForms(segment).flatMap((form) => readLegalName(segment, words, form));
+  const plainNames = readPlainNames(segment, words).filter(
+    (name) => !legalNames.some((other) => overlapsSpan(other, name)),
+  );
   return [...legalNames, ...plainNames].filter(({ value }) => /\p{L}{3}|\p{Lu}&\p{Lu}/u.test(value));
 }

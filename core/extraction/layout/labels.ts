@@ -21,10 +21,19 @@ export interface LabelledMention<Value, G extends Group> extends Mention<Value> 
 type MentionIndex = Map<Segment, Span[]>;
 type PrecedingLabel<G extends Group> = Omit<Label<G>, 'following'>;
 
+/** A currency or a quantity between a label and its value. */
+const FILLER_CELL_PATTERN = /^(\W{0,2}[A-Z]{2,3}\W{0,3}|\d{1,5} ?\p{L}{1,5}\.?)$/u;
 const MAX_LEFT_CELL_COUNT = 6;
 /** A cell may hold a time or a currency besides its value and still take its label from a neighbour. */
 const MAX_OWN_WORD_COUNT = 2;
 const MIN_JOINED_HEADER_WORD_COUNT = 3;
+
+/** Kinds that qualify a label but are not one. */
+export const PREPOSITION_KINDS = ['on', 'from', 'until', 'within', 'after', 'dated', 'net'];
+
+function hasSubjectKeyword(keywords: { kind: string }[]): boolean {
+  return keywords.some(({ kind }) => !PREPOSITION_KINDS.includes(kind));
+}
 
 function selectKeywords<G extends Group>(segment: Segment, group: G, span: Span): Keyword<G>[] {
   return getKeywords(segment, group).filter((keyword) => containsSpan(span, keyword));
@@ -44,6 +53,13 @@ function readBackwards<G extends Group>(source: Segment, group: G, end: number, 
   return { source, preceding, wordCount: countWords(source, span.start, span.end) };
 }
 
+/** A label that is only a preposition, such as "from:", continues the line above it. */
+function extendWrappedLabel<G extends Group>(label: Omit<PrecedingLabel<G>, 'position'>, group: G) {
+  const { above } = label.source;
+  if (!above || hasSubjectKeyword(label.preceding) || label.preceding[0]?.start !== 0) return label;
+  return { ...label, preceding: [...label.preceding, ...[...getKeywords(above, group)].reverse()] };
+}
+
 function findLeftLabel<G extends Group>(
   segment: Segment,
   group: G,
@@ -52,9 +68,14 @@ function findLeftLabel<G extends Group>(
   let source = segment.left;
   for (let count = 0; source && count < MAX_LEFT_CELL_COUNT; count++, source = source.left) {
     const label = readBackwards(source, group, source.text.length, index);
+    // Amounts in a row share its label, whereas each date in a row has its own.
+    if (group === 'date' && source.text.length - (index.get(source)?.at(-1)?.end ?? -Infinity) < 3)
+      return null;
     const isSentence = source.isProse && (source.parts.length > 1 || source.text.endsWith('.'));
-    if (label.preceding.length > 0) return isSentence ? null : { ...label, position: 'left' };
-    const isFiller = label.wordCount === 0 || /^\W{0,2}[A-Z]{2,3}\W{0,3}$/.test(source.text);
+    const isCompletePair = /: ?\p{Lu}\p{Ll}/u.test(source.text);
+    if (label.preceding.length > 0)
+      return isSentence || isCompletePair ? null : { ...extendWrappedLabel(label, group), position: 'left' };
+    const isFiller = label.wordCount === 0 || FILLER_CELL_PATTERN.test(source.text);
     if (!isFiller) return null;
   }
   return null;
@@ -72,7 +93,11 @@ function selectColumnKeyword<G extends Group>(
   group: G,
   values: Span[],
 ) {
-  const keywords = getKeywords(header, group);
+  // In "Invoice date Due date", the phrase "date due" spans two columns.
+  const keywords = getKeywords(header, group).reduce<Keyword<G>[]>(
+    (kept, keyword) => (keyword.start < (kept.at(-1)?.end ?? 0) ? kept : [...kept, keyword]),
+    [],
+  );
   const getDistance = (keyword: Span) =>
     Math.abs(getCentreX(header, keyword) - getCentreX(mention.segment, mention));
   const keyword =
@@ -98,7 +123,15 @@ function findLabelAbove<G extends Group>(
   const preceding = isJoinedRow
     ? selectColumnKeyword(mention, source, group, index.get(segment) ?? [])
     : label.preceding;
-  return preceding.length > 0 ? { ...label, preceding, position: 'above' } : null;
+  const isLabel = hasSubjectKeyword(preceding) || (preceding.length > 0 && label.wordCount === 1);
+  return isLabel ? { ...label, preceding, position: 'above' } : null;
+}
+
+/** A long text to the left is more likely another column than a label. */
+function findNeighbourLabel<G extends Group>(mention: Mention<unknown>, group: G, index: MentionIndex) {
+  const left = findLeftLabel(mention.segment, group, index);
+  const isDoubtful = left === null || (group === 'date' && left.wordCount > left.preceding.length + 2);
+  return (isDoubtful ? findLabelAbove(mention, group, index) : null) ?? left;
 }
 
 /** Pairs each value with the keywords of `group` in its own sentence, to its left, or above it. */
@@ -114,16 +147,12 @@ export function labelMentions<M extends Mention<unknown>, G extends Group>(
     const nextStart = index.get(segment)?.find((other) => other.start >= end)?.start ?? segment.text.length;
     const following = selectKeywords(segment, group, { start: end, end: nextStart });
     const inline = { ...readBackwards(segment, group, start, index), position: 'inline' as const };
-    const isBare = !segment.isProse && inline.wordCount <= MAX_OWN_WORD_COUNT;
-    const isLabelled = inline.preceding.some((keyword) => !PREPOSITION_KINDS.includes(keyword.kind));
+    const followsPlaceName = segment.text.slice(0, start).endsWith(', ');
+    const isBare = !segment.isProse && !followsPlaceName && inline.wordCount <= MAX_OWN_WORD_COUNT;
+
     const outer =
-      isBare && !isLabelled
-        ? (findLeftLabel(segment, group, index) ?? findLabelAbove(mention, group, index))
-        : null;
+      isBare && !hasSubjectKeyword(inline.preceding) ? findNeighbourLabel(mention, group, index) : null;
     const label = outer ? { ...outer, preceding: [...inline.preceding, ...outer.preceding] } : inline;
     return { ...mention, label: { ...label, following } };
   });
 }
-
-/** Kinds that qualify a label but are not one. */
-export const PREPOSITION_KINDS = ['on', 'from', 'until', 'within', 'after', 'dated', 'net'];

@@ -12,6 +12,7 @@ const MAX_ABBREVIATION_LENGTH = 4;
 
 const LOWER_CASE_WORD_PATTERN = /^\p{Ll}{2}/u;
 const OPEN_ENDING_PATTERN = /^(\p{Ll}[\p{L}'’]*|.*,)$/u;
+const LABEL_START_PATTERN = /^\p{Lu}\p{L}{1,24}( \p{L}{1,24})? ?:/u;
 const SENTENCE_BREAK_PATTERN = /([\p{L}\d€%)]{1,20})[.!?] (?=[\p{Lu}¿¡])/gu;
 
 /** True if `lower` continues a sentence that wraps at the end of `upper`. */
@@ -24,13 +25,9 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   const lastWord = words.at(-1) ?? '';
   if (words.length < MIN_WRAPPED_WORD_COUNT || /[.!?:]$/.test(lastWord)) return false;
   const lowerCaseWordCount = words.filter((word) => LOWER_CASE_WORD_PATTERN.test(word)).length;
-  if (lowerCaseWordCount < 2) return false;
+  if (lowerCaseWordCount < 2 || LABEL_START_PATTERN.test(lower.text)) return false;
   if (LOWER_CASE_WORD_PATTERN.test(lower.text) || OPEN_ENDING_PATTERN.test(lastWord)) return true;
-  return (
-    words.length >= MIN_LONG_LINE_WORD_COUNT &&
-    lowerCaseWordCount >= 4 &&
-    !/^[^ ]+( [^ ]+)?:/.test(lower.text)
-  );
+  return words.length >= MIN_LONG_LINE_WORD_COUNT && lowerCaseWordCount >= 4;
 }
 
 function endsSentence(word: string): boolean {

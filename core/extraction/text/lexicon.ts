@@ -32,7 +32,6 @@ function addPhrase(lexicon: Lexicon, phrase: string, entry: LexiconEntry): void 
     const affixes = phrase.startsWith('*') ? lexicon.suffixes : lexicon.prefixes;
     const affix = mergeConfusableLetters(foldText(phrase.replace('*', '')));
     affixes.set(affix, addEntry(affixes.get(affix) ?? [], entry));
-    return;
   }
   let node = lexicon.root;
   for (const { key } of tokenize(phrase)) {

@@ -6,12 +6,15 @@ const MONTH_FIRST_LOCALE_PATTERN = /[-_](US|PH|PR)\b/;
 const US_STATES = `A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]`;
 const US_ADDRESS_PATTERN = new RegExp(`[A-Za-z]{3},? (${US_STATES}) \\d{5}(-\\d{4})?($|[ ,.](?![A-Z]{3}))`);
 /** Pounds, euros, a British postcode or an Australian business number. */
-const DAY_FIRST_REGION_PATTERN = /[£€]|\b[A-Z]{1,2}\d\d? \d[A-Z]{2}\b|\bABN\b/;
+const DAY_FIRST_REGION_PATTERN = /[£€] ?\d|\d ?€|\b[A-Z]{1,2}\d\d? \d[A-Z]{2}\b|\bABN\b/;
 
 function isDayFirstLanguage(segments: Segment[]): boolean {
-  const commonWords = segments.flatMap((segment) => getKeywords(segment, 'grammar', 'commonWord'));
+  const commonWords = segments.flatMap((segment) =>
+    // In capitals, short words are mostly abbreviations.
+    /\p{Ll}/u.test(segment.text) ? getKeywords(segment, 'grammar', 'commonWord') : [],
+  );
   const dayFirstCount = commonWords.filter(({ vocabulary }) => vocabulary.isAlwaysDayFirst).length;
-  return dayFirstCount >= 2 && dayFirstCount > commonWords.length / 2;
+  return dayFirstCount >= 3 && dayFirstCount > commonWords.length / 2;
 }
 
 /**

@@ -8,6 +8,7 @@ import { findDates, toDate, type DateParts } from './dates';
 export type DateRole =
   | 'issue'
   | 'generic'
+  | 'dated'
   | 'unlabelled'
   | 'due'
   | 'debit'
@@ -15,6 +16,7 @@ export type DateRole =
   | 'start'
   | 'end'
   | 'periodEnd'
+  | 'deadline'
   | 'nextInspection'
   | 'notice'
   | 'purchase'
@@ -35,6 +37,7 @@ const QUALIFIER_KINDS = [...PREPOSITION_KINDS, 'generic', 'next', 'instalment', 
 /** In characters. */
 const MAX_PREPOSITION_GAP = 12;
 const MAX_RANGE_GAP = 36;
+const MAX_TITLE_WORD_COUNT = 7;
 
 /** Returns the kind of the nearest keyword that says what a date or duration is about. */
 export function getSubject({ preceding, following }: Label<'date'>): Kind<'date'> | undefined {
@@ -65,10 +68,10 @@ function isRange(first?: Mention<DateParts>, second?: Mention<DateParts>): boole
 function getDatedRole({ segment, label }: LabelledDate): DateRole {
   const subject = getSubject({ ...label, following: [] });
   if (subject === 'issue') return 'issue';
-  if (subject === 'term' || subject === 'start') return hasKeyword(segment, 'heading') ? 'generic' : 'start';
+  if (subject === 'term' || subject === 'start') return hasKeyword(segment, 'heading') ? 'dated' : 'start';
   if (subject === 'purchase' || subject === 'delivery' || subject === 'inspection') return subject;
-  if (subject === 'unrelated' || segment.isProse) return 'unrelated';
-  return hasKeyword(label.source, 'heading') || label.source.left ? 'issue' : 'generic';
+  if (subject === 'unrelated' || countWords(segment) > MAX_TITLE_WORD_COUNT) return 'unrelated';
+  return hasKeyword(label.source, 'heading') || label.wordCount === 1 ? 'dated' : 'unlabelled';
 }
 
 function getRole(mention: LabelledDate): DateRole {
@@ -77,6 +80,9 @@ function getRole(mention: LabelledDate): DateRole {
   const hasOwnLabel = includesKind(label.preceding, 'generic') && !segment.isProse;
   const subject = getSubject(hasOwnLabel ? { ...label, following: [] } : label);
   if (preposition === 'after') return 'unrelated';
+  // The first words of a short label decide: "Date of this notice" is not about giving notice.
+  const isShortLabel = !preposition && !segment.isProse && label.wordCount <= 4;
+  if (isShortLabel && label.preceding.at(-1)?.kind === 'issue' && subject !== 'due') return 'issue';
   if (preposition === 'dated' && !['due', 'debit', 'end'].includes(subject ?? ''))
     return getDatedRole(mention);
   if (includesKind(label.preceding, 'next')) {
@@ -86,7 +92,7 @@ function getRole(mention: LabelledDate): DateRole {
   switch (subject) {
     case undefined:
       if (preposition === 'from') return 'start';
-      if (preposition === 'until') return includesKind(label.preceding, 'net') ? 'due' : 'periodEnd';
+      if (preposition === 'until') return includesKind(label.preceding, 'net') ? 'due' : 'deadline';
       return includesKind(label.preceding, 'generic') ? 'generic' : 'unlabelled';
     case 'term':
     case 'warranty':
@@ -104,8 +110,9 @@ function getRole(mention: LabelledDate): DateRole {
     case 'notice':
     case 'purchase':
     case 'delivery':
-    case 'inspection':
       return subject;
+    case 'inspection':
+      return preposition === 'until' ? 'nextInspection' : subject;
     default:
       return 'unrelated';
   }

@@ -12,11 +12,14 @@ export interface DateParts {
   separator: string | null;
 }
 
+// The lookarounds reject digits inside a serial, account or phone number.
 const YEAR_FIRST_PATTERN = /(?<![\d.-])((?:19|20)\d\d)([-/.])(\d\d?)\2(\d\d?)(?![\d]|[-/.]\d|t\d{6})/g;
 const YEAR_LAST_PATTERN =
   /(?<!\d|\d[.,-])(\d\d?) ?([-/.]) ?(\d\d?) ?\2(?: ?((?:19|20)\d\d)|(\d\d))(?!\d|\2\d{1,2}(?![\d./])|-\d{3}|,\d\d\b)/g;
+/** The second date of "01.01.26-31.12.26". */
 const RANGE_END_PATTERN = /(?<=[./]\d{2,4}-)(\d\d?)([/.])(\d\d?)\2(?:((?:19|20)\d\d)|(\d\d))(?!\d)/g;
 const YEARLESS_PATTERN = /(?<![\d.,/-])(\d\d?)([./])(\d\d?)(?![\d/%]|[.,]\d| ?[€%])/g;
+export const TIME_PATTERN = /\b[012]?\d[:h][0-5]\d/;
 const GAP_PATTERN = /^[ .,/°'’-]{0,3}$/;
 const TWO_DIGIT_YEAR_PIVOT = 70;
 

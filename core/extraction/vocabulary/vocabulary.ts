@@ -2,7 +2,7 @@ import type { DocumentType } from '@/models/document';
 import type { Topic } from '../extraction';
 
 /**
- * Comma-separated phrases. Case, accents and punctuation are ignored. `*word` and `word*` match the end and
+ * Comma-separated phrases. Case, accents and punctuation are ignored. `*word` and `word*` also match the end and
  * the start of a compound. Within a group, a phrase hides the shorter phrases that it contains.
  */
 type Phrases = string;
@@ -60,7 +60,8 @@ export interface KeywordKinds {
     | 'tendered'
     | 'change'
     | 'unrelated';
-  status: 'paid' | 'paidStamp' | 'unpaid' | 'dueImmediately' | 'creditNote' | 'notInvoice' | 'renewal';
+  status:
+    'paid' | 'paidStamp' | 'unpaid' | 'dueImmediately' | 'creditNote' | 'reminder' | 'notInvoice' | 'renewal';
   /** Names of documents. */
   heading: DocumentType;
   /** Phrases that are typical of a document's body. */
