@@ -15,6 +15,13 @@ const OPEN_ENDING_PATTERN = /^(\p{Ll}[\p{L}'’]*|.*,)$/u;
 const LABEL_START_PATTERN = /^\p{Lu}\p{L}{1,24}( \p{L}{1,24})? ?:/u;
 const SENTENCE_BREAK_PATTERN = /([\p{L}\d€%)]{1,20})[.!?] (?=[\p{Lu}¿¡])/gu;
 
+/** True for the values of a table row that arrived as one line. */
+function isValueRow(text: string): boolean {
+  const words = text.split(' ');
+  const countMatching = (pattern: RegExp) => words.filter((word) => pattern.test(word)).length;
+  return countMatching(/\d/) >= 2 && countMatching(/^\p{Ll}{3}/u) === 0 && !text.endsWith('.');
+}
+
 /** True if `lower` continues a sentence that wraps at the end of `upper`. */
 export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   const height = Math.max(upper.height, lower.height);
@@ -25,7 +32,7 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   const lastWord = words.at(-1) ?? '';
   if (words.length < MIN_WRAPPED_WORD_COUNT || /[.!?:]$/.test(lastWord)) return false;
   const lowerCaseWordCount = words.filter((word) => LOWER_CASE_WORD_PATTERN.test(word)).length;
-  if (lowerCaseWordCount < 2 || LABEL_START_PATTERN.test(lower.text)) return false;
+  if (lowerCaseWordCount < 2 || LABEL_START_PATTERN.test(lower.text) || isValueRow(lower.text)) return false;
   if (LOWER_CASE_WORD_PATTERN.test(lower.text) || OPEN_ENDING_PATTERN.test(lastWord)) return true;
   return words.length >= MIN_LONG_LINE_WORD_COUNT && lowerCaseWordCount >= 4;
 }

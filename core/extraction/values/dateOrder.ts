@@ -14,7 +14,7 @@ function isDayFirstLanguage(segments: Segment[]): boolean {
     /\p{Ll}/u.test(segment.text) ? getKeywords(segment, 'grammar', 'commonWord') : [],
   );
   const dayFirstCount = commonWords.filter(({ vocabulary }) => vocabulary.isAlwaysDayFirst).length;
-  return dayFirstCount >= 3 && dayFirstCount > commonWords.length / 2;
+  return dayFirstCount >= 2 && dayFirstCount > commonWords.length / 2;
 }
 
 /**
