@@ -82,9 +82,9 @@ export const FLOWS: ScreenshotFlow[] = [
       await page.locator('img[src^="blob:"]').waitFor();
       await capture('viewfinder');
       await pressControl(page, 'Take photo');
-      await page.getByLabel('Top left corner').hover();
+      await page.getByLabel('Bottom left corner').hover();
       await page.mouse.down();
-      await page.mouse.move(30, 170, { steps: 5 });
+      await page.mouse.move(70, 380, { steps: 5 });
       await page.mouse.up();
       await capture('crop');
       await pressControl(page, 'Use page');
