@@ -1,5 +1,5 @@
 import { createTestArchive } from '@/test/createTestArchive';
-import { insertDocuments } from '@/test/searchFixtures';
+import { insertDocuments } from '@/dev/samples/insertDocuments';
 import { createSearchStore } from './searchStore';
 
 async function createStoreWithTitles(titles: string[]) {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { insertDocumentDeadline } from '@/core/deadlines/documentDeadlines';
 import type { Document } from '@/models/document';
 import { createTestArchive } from '@/test/createTestArchive';
-import { insertDocuments } from '@/test/searchFixtures';
+import { insertDocuments } from '@/dev/samples/insertDocuments';
 import { findMatches } from './findMatches';
 import { loadSearchContext } from './searchContext';
 import { loadResults } from './searchResults';

@@ -44,7 +44,7 @@ export interface SearchQuery {
 
 export interface QueryContext {
   today: CalendarDate;
-  /** Known senders by the keys of their names, from `createSenderIndex`. */
+  /** Known senders by `toSenderKey`. */
   senderIndex: Map<string, string>;
   /** Decides which dollar "$" means. */
   currency: string;

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { withArchive } from '@/dev/samples/withArchive';
 import { createTestServices } from '../createTestArchive';
 import { pressControl, renderApp, typeText } from '../renderApp';
-import { insertDocuments } from '../searchFixtures';
+import { insertDocuments } from '@/dev/samples/insertDocuments';
 
 const SEARCH_FIELD = 'Search your documents';
 

@@ -128,6 +128,13 @@ test.each([
   expect(parseFilters(text)).toEqual([{ kind: 'sender', sender }]);
 });
 
+test('leaves a comparison sign after a sender to the amount', () => {
+  expect(parseFilters("Red Kite Gas's > 50")).toMatchObject([
+    { kind: 'sender' },
+    { range: { minHundredths: 5001 } },
+  ]);
+});
+
 test.each([
   ['the teal letter', 'colour'],
   ['red', 'colour'],

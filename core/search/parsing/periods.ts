@@ -23,12 +23,14 @@ const readPreposition = createKeywordReader({
   after: `(?:after|later than|newer than)${END_OF}`,
   before: `(?:before|prior to|earlier than|older than|pre)${START_OF}`,
   between: `between${START_OF}`,
-  within: `(?:from|in|on|at|of|for|during|throughout|within|over|around)${START_OF}${END_OF}`,
+  within: `(?:from|in|on|at|of|for|during|throughout|within|over|around)${START_OF}${END_OF}(?: (?:early|mid|late))?`,
 });
 
 type Preposition = NonNullable<ReturnType<typeof readPreposition>>['value'];
 
-const INTRODUCTION = createPattern('dated|issued|sent|received|from(?= before| after| between)|back|so far');
+const INTRODUCTION = createPattern(
+  'dated|issued|sent|received|from(?= before| after| between)|back|so far|(?:earlier|later)(?= this| in)',
+);
 const RANGE_CONNECTOR = createPattern(`(?:to|until|till?|through(?: to)?|thru|up to|-)${END_OF}`);
 const BETWEEN_CONNECTOR = createPattern(`(?:and|&|to|-)${END_OF}`);
 const LIST_CONNECTOR = createPattern('and|&');

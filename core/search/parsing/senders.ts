@@ -1,5 +1,5 @@
+import { toSenderKey } from '@/core/extraction/senderKey';
 import type { QueryContext } from '../searchQuery';
-import { toSpelling } from '../spelling';
 import { MONTH, TIME_UNIT } from './calendar';
 import { isColouredNoun, readColour, readType } from './keywords';
 import { ARTICLE, createPattern, readPast, skipOptional, type Reading } from './reading';
@@ -8,36 +8,24 @@ import { isStopWord } from './terms';
 const MAX_NAME_WORD_COUNT = 8;
 const PREPOSITION = createPattern('(?:(?:sent|issued) )?(?:from|by)|at|with');
 const MONTH_NAME = createPattern(MONTH);
-const OMITTED_WORDS =
-  /^the |'s\b|\b(?:and|gmbh|mbh|ag|kg|ug|se|e\.? ?v|inc|ltd|limited|llc|llp|plc|b\.?v|n\.?v|s\.?a|sas|sarl|s\.?l|s\.?r\.?l|s\.?p\.?a|sdn|bhd|co|corp)\b/g;
-
-/** A name's key ignores case, accents, punctuation, spacing, "and" and the legal form. */
-function toNameKeys(name: string): string[] {
-  const lowerCaseName = name.toLowerCase().replaceAll('’', "'");
-  const variants = new Set([lowerCaseName, lowerCaseName.replaceAll("'", '')]);
-  return [...variants].map((variant) =>
-    toSpelling(variant.replace(OMITTED_WORDS, '').replace(/[^\p{L}\p{N}]/gu, '')),
-  );
-}
+/** A sender key ignores these, so at the edge of a name they would be lost to the next filter. */
+const CONNECTOR_WORD = /^(?:and|[&<>=~≤≥£€$+-]*)$/i;
 
 type SenderIndex = QueryContext['senderIndex'];
 
 export function createSenderIndex(knownSenders: string[]): SenderIndex {
-  const index: SenderIndex = new Map();
-  for (const sender of knownSenders) {
-    for (const key of toNameKeys(sender)) if (key.length > 1) index.set(key, sender);
-  }
-  return index;
+  const entries = knownSenders.map((sender) => [toSenderKey(sender), sender] as const);
+  return new Map(entries.filter(([key]) => key.length > 1));
 }
 
 function readName(text: string, senderIndex: SenderIndex): Reading<string> | null {
   const words = text.split(' ', MAX_NAME_WORD_COUNT);
   for (let wordCount = words.length; wordCount > 0; wordCount--) {
+    if (CONNECTOR_WORD.test(words[0] ?? '') || CONNECTOR_WORD.test(words[wordCount - 1] ?? '')) continue;
     const name = words.slice(0, wordCount).join(' ');
-    if (/^(?:and|&) | (?:and|&)$/i.test(name)) continue;
-    const sender = toNameKeys(name)
-      .map((key) => senderIndex.get(key))
-      .find(Boolean);
+    const sender =
+      senderIndex.get(toSenderKey(name)) ??
+      (/'s$/i.test(name) && senderIndex.get(toSenderKey(name.slice(0, -2))));
     if (sender) return { value: sender, rest: text.slice(name.length + 1) };
   }
   return null;

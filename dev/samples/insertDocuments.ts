@@ -6,7 +6,7 @@ import { toSenderKey } from '@/core/extraction/senderKey';
 import { BINDER_COLOURS } from '@/models/binder';
 import type { Document } from '@/models/document';
 
-/** Inserts documents without pages into one navy binder. Each document's id is its title. */
+/** Inserts documents without pages into one navy binder. A document's id defaults to its title. */
 export async function insertDocuments(archive: Archive, documents: Partial<Document>[]): Promise<void> {
   const binder =
     (await listBinders(archive.database))[0] ??
