@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '@/core/database/Database';
-import { removeAccents } from './spelling';
+import { removeAccents, toSpelling } from './spelling';
 import { listAmountSplits, listReferenceSplits, listWordSplits } from './tokenSplits';
 import {
   findCompounds,
@@ -60,7 +60,7 @@ async function expandWord(executor: SqlExecutor, word: string): Promise<Alternat
     exact: [
       toPrefixPhrase(word),
       ...toPhrasesWithoutPrefix(word, [...spellings, ...listSingulars(word), ...compounds]),
-      ...(await selectIndexedSplits(executor, listWordSplits(word))),
+      ...(await selectIndexedSplits(executor, [word, toSpelling(word)].flatMap(listWordSplits))),
     ],
     approximate: toPhrasesWithoutPrefix(word, await findNearTerms(executor, word, isIndexed)),
   };

@@ -20,14 +20,20 @@ export interface AmountRange {
   currency?: string;
 }
 
+/** A year without a preposition. It may be part of a document's name, not its date: "tax return 2025". */
+interface YearLabel {
+  year: string;
+  /** Letters only. */
+  precedingWord?: string;
+}
+
 export type DeadlineCondition = 'due' | 'expiring' | 'overdue' | 'unpaid';
 
 export type Filter =
   | { kind: 'type'; type: DocumentType }
   | { kind: 'sender'; sender: string }
   | { kind: 'colour'; colour: SearchColour }
-  /** `labelYear` is a year without a preposition, which may belong to a title or a tag: "tax 2025". */
-  | { kind: 'period'; period: Period; labelYear?: string }
+  | { kind: 'period'; period: Period; yearLabel?: YearLabel }
   | { kind: 'deadline'; condition: DeadlineCondition; period: Period }
   | { kind: 'amount'; range: AmountRange };
 

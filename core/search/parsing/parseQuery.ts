@@ -43,11 +43,16 @@ function normalizeText(input: string): string {
     .trim();
 }
 
-function readPeriodFilter(text: string, context: QueryContext): Reading<Filter> | null {
+function readPeriodFilter(
+  text: string,
+  precedingText: string,
+  context: QueryContext,
+): Reading<Filter> | null {
   const reading = readPeriod(text, { ...context, direction: 'past' });
   if (!reading) return null;
-  const labelYear = /^(\d{4})\W*$/.exec(text.slice(0, text.length - reading.rest.length))?.[1];
-  return { value: { kind: 'period', period: reading.value, labelYear }, rest: reading.rest };
+  const year = /^(\d{4})\W*$/.exec(text.slice(0, text.length - reading.rest.length))?.[1];
+  const yearLabel = year ? { year, precedingWord: /(\p{L}+) $/u.exec(precedingText)?.[1] } : undefined;
+  return { value: { kind: 'period', period: reading.value, yearLabel }, rest: reading.rest };
 }
 
 function mapReading<Value>(reading: Reading<Value> | null, createFilter: (value: Value) => Filter) {
@@ -55,12 +60,12 @@ function mapReading<Value>(reading: Reading<Value> | null, createFilter: (value:
 }
 
 /** The order resolves overlaps: a sender may be named after a month or a colour, and an amount may look like a year. */
-function readFilter(text: string, context: QueryContext): Reading<Filter> | null {
+function readFilter(text: string, precedingText: string, context: QueryContext): Reading<Filter> | null {
   return (
     mapReading(readSender(text, context.senderIndex), (sender) => ({ kind: 'sender', sender })) ??
     readDeadlineFilter(text, context) ??
     mapReading(readAmountRange(text, context), (range) => ({ kind: 'amount', range })) ??
-    readPeriodFilter(text, context) ??
+    readPeriodFilter(text, precedingText, context) ??
     mapReading(readType(text), (type) => ({ kind: 'type', type })) ??
     mapReading(readColour(text), (colour) => ({ kind: 'colour', colour }))
   );
@@ -74,15 +79,12 @@ export function parseQuery(input: string, context: QueryContext): SearchQuery {
   let rest = text;
   while (rest !== '') {
     const afterCourtesy = readPast(COURTESY_PHRASE, rest);
-    const filter = rest.startsWith('"') ? null : readFilter(rest, context);
+    const start = text.length - rest.length;
+    const filter = rest.startsWith('"') ? null : readFilter(rest, text.slice(0, start), context);
     if (afterCourtesy !== null) {
       rest = afterCourtesy;
     } else if (filter) {
-      filters.push({
-        ...filter.value,
-        start: text.length - rest.length,
-        end: text.length - filter.rest.length,
-      });
+      filters.push({ ...filter.value, start, end: text.length - filter.rest.length });
       rest = filter.rest;
     } else {
       const word = TEXT_UNIT.exec(rest)?.[0] ?? rest;
