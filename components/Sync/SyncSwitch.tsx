@@ -2,20 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Lock from 'lucide-react-native/icons/lock';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useSharedStore } from '@/context/ArchiveContext';
-import { createSyncActivityStore } from '@/store/syncStatusStore';
+import { COPY_REPLACED_MESSAGE } from '@/core/sync/syncErrors';
 import type { SyncControls } from './useSyncControls';
 
 export function SyncSwitch({ controls: { query, toggle } }: { controls: SyncControls }) {
   const navigation = useNavigation();
-  const { phase, failureMessage } = useSharedStore(createSyncActivityStore);
   const isLocked = query.data?.isLicensed === false;
   const isActive = query.data?.isActive ?? false;
 
   function getSubtitle(): string {
     if (isLocked) return 'Locked · needs the full version';
     if (toggle.isBusy) return isActive ? 'Turning off…' : 'Connecting to iCloud…';
-    if (!isActive && phase === 'failed' && failureMessage !== null) return failureMessage;
+    if (query.data?.wasCopyReplaced) return COPY_REPLACED_MESSAGE;
     return 'Encrypted, in your own iCloud';
   }
 

@@ -1,7 +1,6 @@
 import type { Transaction } from '@/core/database/Database';
+import { MAX_BINDER_DEPTH } from '@/models/binderTree';
 import { ensureBinder, repairReference } from './repairs';
-
-const MAX_BINDER_DEPTH = 3;
 
 interface ParentLink {
   id: string;

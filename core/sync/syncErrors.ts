@@ -8,13 +8,16 @@ const FAILURE_MESSAGES: Record<SyncStoreFailure, string> = {
   unavailable: 'iCloud can’t be reached at the moment. Please try again later.',
 };
 
+export const COPY_REPLACED_MESSAGE =
+  'Sync stopped because the iCloud copy was deleted or replaced. Your documents are still on this phone.';
+
 export class RecoveryCodeError extends UserFacingError {}
 
 export class RemoteCopyReplacedError extends UserFacingError {
   constructor(keyBlobId: string | null) {
     super(
       `Key blob ${keyBlobId} is not the active key blob, or its key is not in secure storage`,
-      'Sync stopped because the iCloud copy was deleted or replaced. Your documents are still on this phone. Turn sync on to continue.',
+      COPY_REPLACED_MESSAGE,
     );
   }
 }

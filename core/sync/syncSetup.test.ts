@@ -1,3 +1,4 @@
+import { isBackupOverdue } from '@/core/backup/backupStatus';
 import { FakeSyncKeychain } from '@/dev/fakes/FakeSyncKeychain';
 import { createSnapshot } from '@/dev/simulation/archiveSnapshot';
 import { createTestArchive, createTestServices } from '@/test/createTestArchive';
@@ -122,6 +123,16 @@ test('another phone keeps its documents and stops syncing when the copy is delet
 
   expect(await listColumn(remote, 'documents', 'syncState')).toEqual(['local']);
   expect(syncStore.blobs.size).toBe(0);
+});
+
+test('documents whose copy was deleted by another phone count as having no copy', async () => {
+  const { local, remote, remoteDevice } = await createSyncedDevices();
+  remoteDevice.services.clock.setNow(new Date(2028, 0, 1));
+  await deleteRemoteCopy(local);
+
+  await synchronize(remote).catch(() => undefined);
+
+  expect([await hasRemoteCopy(remote), await isBackupOverdue(remote)]).toEqual([false, true]);
 });
 
 test('two phones that each created a key converge on one', async () => {

@@ -6,6 +6,7 @@ export interface SyncSettings {
   /** True if the user turned sync on and has the licence. */
   isActive: boolean;
   isLicensed: boolean;
+  wasCopyReplaced: boolean;
   keyBlobId: string | null;
   lastSyncedAt: string | null;
 }
@@ -19,13 +20,19 @@ export interface SyncSummary extends SyncSettings {
 export async function getSyncSettings(executor: SqlExecutor): Promise<SyncSettings> {
   const [row] = await executor.query<{
     isEnabled: number;
+    wasCopyReplaced: number;
     keyBlobId: string | null;
     lastSyncedAt: string | null;
-  }>('SELECT isEnabled, keyBlobId, lastSyncedAt FROM sync_state');
+  }>('SELECT isEnabled, wasCopyReplaced, keyBlobId, lastSyncedAt FROM sync_state');
   if (!row) throw new Error('Table sync_state has no row');
-  const { isEnabled, ...settings } = row;
+  const { isEnabled, wasCopyReplaced, ...settings } = row;
   const hasLicense = await isLicensed(executor);
-  return { ...settings, isLicensed: hasLicense, isActive: hasLicense && isEnabled === 1 };
+  return {
+    ...settings,
+    wasCopyReplaced: wasCopyReplaced === 1,
+    isLicensed: hasLicense,
+    isActive: hasLicense && isEnabled === 1,
+  };
 }
 
 export async function countDamagedBlobs(executor: SqlExecutor): Promise<number> {
@@ -60,7 +67,7 @@ export async function getDocumentSyncState(executor: SqlExecutor, documentId: st
 }
 
 export async function setSyncEnabled(transaction: Transaction, isEnabled: boolean): Promise<void> {
-  await transaction.query('UPDATE sync_state SET isEnabled = ?', [Number(isEnabled)]);
+  await transaction.query('UPDATE sync_state SET isEnabled = ?, wasCopyReplaced = 0', [Number(isEnabled)]);
   await transaction.query(
     isEnabled
       ? `UPDATE documents SET syncState =

@@ -209,6 +209,16 @@ test('a damaged local file marks only its document as failed', async () => {
   expect(await listColumn(local, 'documents', 'syncState')).toEqual(['error', 'synced', 'synced']);
 });
 
+test('a record that fails validation does not hold back the others', async () => {
+  const { local, binderId, documentId } = await createSyncedDevices();
+  await editRow(local, 'documents', documentId, { docDate: 'soon' });
+  await addTestDocument(local, binderId);
+
+  await synchronize(local);
+
+  expect(await listColumn(local, 'documents', 'syncState')).toEqual(['error', 'synced']);
+});
+
 test('the receiving phone schedules the reminders', async () => {
   const { remote, remoteDevice } = await createSyncedDevices();
   await remoteDevice.services.notificationScheduler.requestPermission();

@@ -4,7 +4,7 @@ import { SyncStoreError } from '@/core/ports/syncStore';
 import { raiseClock } from '@/core/records/logicalClock';
 import { runBackgroundTransfer, type TransferOptions } from '@/core/records/transferQueue';
 import { BlobCodec } from './BlobCodec';
-import { markUnlistedRecordsPending } from './blobJournal';
+import { markUnlistedRecordsPending, resetJournal } from './blobJournal';
 import { downloadChanges } from './downloadChanges';
 import { RemoteCopyReplacedError } from './syncErrors';
 import { findActiveKeyBlobId, findCredentials, listBlobIds } from './syncKey';
@@ -20,7 +20,11 @@ export async function beginSyncRun(archive: Archive, options: TransferOptions): 
   const credentials =
     keyBlobId === findActiveKeyBlobId(listedIds) && (await findCredentials(services, keyBlobId));
   if (!credentials) {
-    await database.write((transaction) => setSyncEnabled(transaction, false));
+    await database.write(async (transaction) => {
+      await setSyncEnabled(transaction, false);
+      await transaction.query('UPDATE sync_state SET wasCopyReplaced = 1');
+      if (!listedIds.some((blobId) => blobId === keyBlobId)) await resetJournal(transaction, null);
+    });
     throw new RemoteCopyReplacedError(keyBlobId);
   }
   return { ...options, archive, listedIds, codec: new BlobCodec(services.crypto, credentials.syncKey) };

@@ -1,3 +1,4 @@
+import { ZodError } from 'zod';
 import { throwIfCancelled } from '@/core/errors';
 import { DamagedAttachmentError } from '@/core/files/AttachmentStore';
 import type { RecordFile, RecordKey } from '@/core/records/record';
@@ -60,7 +61,7 @@ async function uploadRecord(upload: Upload, pending: PendingRecord): Promise<voi
 /** Uploads binders before the records in them, and a binder's tombstone after the records that left it. */
 export async function uploadChanges(run: SyncRun): Promise<void> {
   const { database } = run.archive;
-  // Deleted documents come first, so that a full iCloud gets their space back before it refuses a large file.
+  // Deleted documents come first, so that a nearly full iCloud takes their small tombstones and frees their chunks.
   const pendingRecords = await database.query<PendingRecord>(
     `SELECT tableName AS "table", id, clock FROM pending_records ORDER BY CASE
        WHEN tableName = 'documents' AND id NOT IN (SELECT id FROM documents) THEN 0
@@ -74,7 +75,8 @@ export async function uploadChanges(run: SyncRun): Promise<void> {
     try {
       await uploadRecord(upload, pending);
     } catch (error) {
-      if (!(error instanceof DamagedAttachmentError)) throw error;
+      // One record that cannot be read or encoded must not hold back the others.
+      if (!(error instanceof DamagedAttachmentError || error instanceof ZodError)) throw error;
       await database.query(`UPDATE documents SET syncState = 'error' WHERE id = ?`, [pending.id]);
     }
     await reportProgress(run, index + 1, pendingRecords.length);

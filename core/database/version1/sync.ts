@@ -97,13 +97,15 @@ END`;
 
 export const SYNC_SCHEMA = `
 -- One row. keyBlobId names the iCloud copy that sync_blobs describes.
+-- wasCopyReplaced is 1 while sync is off because that copy disappeared.
 CREATE TABLE sync_state (
   clock INTEGER NOT NULL,
   isEnabled INTEGER NOT NULL,
+  wasCopyReplaced INTEGER NOT NULL,
   keyBlobId TEXT,
   lastSyncedAt TEXT
 );
-INSERT INTO sync_state VALUES (0, 0, NULL, NULL);
+INSERT INTO sync_state VALUES (0, 0, 0, NULL, NULL);
 
 -- clock is that of the row's insertion or deletion. A version without its row is a tombstone.
 -- fieldClocks is a JSON object with an entry for each field that was edited.
