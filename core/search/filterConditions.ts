@@ -88,11 +88,10 @@ function createCondition(filter: Filter, { today, currencies }: FilterContext): 
       };
     case 'period': {
       const dateCondition = createPeriodCondition('sortDate', filter.period);
-      if (filter.labelYear === undefined) return dateCondition;
-      return joinFragments(
-        [dateCondition, createMatchCondition(`{title tags}: "${filter.labelYear}"`)],
-        'OR',
-      );
+      if (!filter.yearLabel) return dateCondition;
+      const { year, precedingWord } = filter.yearLabel;
+      const phrase = precedingWord ? ` OR "${precedingWord} ${year}"` : '';
+      return joinFragments([dateCondition, createMatchCondition(`{title tags}: "${year}"${phrase}`)], 'OR');
     }
     case 'deadline':
       return createDeadlineCondition(filter.condition, filter.period, today);

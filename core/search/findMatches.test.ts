@@ -32,6 +32,8 @@ describe('text', () => {
     ['Certiﬁed copy', 'certified'],
     ['Mainte-\nnance visit', 'maintenance'],
     ['M A H N U N G', 'mahnung'],
+    ['G E B Ü H R', 'gebuehr'],
+    ['Tax return 2024', 'tax return 2024'],
     ['Wi-Fi router', 'wifi'],
     ['Wifi router', 'wi-fi'],
     ['Form P60', 'P-60'],
