@@ -2,9 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-// Node's own loader, because the React Native presets resolve these packages to their browser builds.
-const requireNative = process.getBuiltinModule('module').createRequire(path.resolve('package.json'));
+import { parse } from 'csv-parse/sync';
+import { readSheet } from 'read-excel-file/node';
 
 /** Extracts with the `unzip` command, which also verifies each CRC. Returns the bytes by relative path. */
 export function extractZip(zipBytes) {
@@ -32,14 +31,13 @@ export function extractZip(zipBytes) {
 
 /** Returns one object per row, keyed by the header. */
 export function readCsv(bytes) {
-  const records = requireNative('csv-parse/sync').parse(Buffer.from(bytes), { bom: true, columns: true });
-  return JSON.parse(JSON.stringify(records));
+  return parse(Buffer.from(bytes), { bom: true, columns: true });
 }
 
 /** Returns the rows with the header. A date cell becomes `{ date }` with its ISO string. */
 export async function readXlsx(bytes) {
-  const rows = await requireNative('read-excel-file/node').readSheet(Buffer.from(bytes), { trim: false });
-  return Array.from(rows, (row) =>
-    Array.from(row, (value) => (value?.toISOString ? { date: value.toISOString() } : value)),
+  const rows = await readSheet(Buffer.from(bytes), { trim: false });
+  return rows.map((row) =>
+    row.map((value) => (value instanceof Date ? { date: value.toISOString() } : value)),
   );
 }

@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createBinder } from '@/core/binders/createBinder';
+import { ZIP_LIMITS } from '@/core/export/zipParts';
 import { addDocument } from '@/dev/samples/addDocument';
 import { createLetterPdf } from '@/dev/samples/letterPdf';
 import { withArchive } from '@/dev/samples/withArchive';
@@ -96,9 +97,21 @@ test('a failed export can be retried', async () => {
   const availableByteCount = jest.spyOn(services.fileSystem, 'getAvailableByteCount').mockReturnValue(0);
   await pressControl('Export 4 documents');
   await screen.findByText(/out of storage/);
-  act(() => availableByteCount.mockRestore());
+  availableByteCount.mockRestore();
 
   await pressControl('Try again');
 
   expect(Object.keys(await waitForSharedZip())).toHaveLength(5);
+});
+
+test('an export of several ZIPs is saved to a folder that the user picks', async () => {
+  const fileLimit = jest.replaceProperty(ZIP_LIMITS, 'maxFileCount', 2);
+  await openExport();
+  await pressControl('Export 4 documents');
+  await screen.findByText(/saved as 2 ZIP files/).finally(() => fileLimit.restore());
+
+  await pressControl('Choose a folder');
+
+  expect(await screen.findByText('Your export is saved')).toBeOnTheScreen();
+  expect(services.directoryPicker.fileUris).toHaveLength(2);
 });
