@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { CheckboxMark } from '@/components/ui/CheckboxMark';
 import { DocumentRow } from '@/components/ui/DocumentRow';
 import { DOCUMENT_TYPE_ICONS } from '@/components/ui/documentTypeIcons';
 import { useFormatters } from '@/context/FormattersContext';
 import { useServices } from '@/context/ServicesContext';
-import { createThemedStyles, useTheme } from '@/context/ThemeContext';
+import { useTheme } from '@/context/ThemeContext';
 import { toCalendarDate } from '@/models/calendarDate';
 import { DOCUMENT_TYPE_LABELS, type DocumentSummary } from '@/models/document';
 
@@ -20,7 +20,6 @@ interface SelectableDocumentRowProps {
 
 /** Names the type, unless the line above does, and the day that an undated document is sorted by. */
 function TypeDetail({ document: { type, sender, docDate, createdAt } }: { document: DocumentSummary }) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
   const Icon = DOCUMENT_TYPE_ICONS[type];
@@ -40,8 +39,6 @@ function TypeDetail({ document: { type, sender, docDate, createdAt } }: { docume
 
 export function SelectableDocumentRow(props: SelectableDocumentRowProps) {
   const { document, isBinderShown, isSelected, onToggle } = props;
-  const styles = useStyles();
-  const { colors } = useTheme();
   const { haptics } = useServices();
   const navigation = useNavigation();
   const isSelecting = isSelected !== undefined;
@@ -57,13 +54,7 @@ export function SelectableDocumentRow(props: SelectableDocumentRowProps) {
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
       detail={isBinderShown ? undefined : <TypeDetail document={document} />}
-      leading={
-        isSelecting && (
-          <View style={[styles.checkbox, isSelected && styles.checked]}>
-            {isSelected && <Check size={14} strokeWidth={3} color={colors.onAccent} />}
-          </View>
-        )
-      }
+      leading={isSelecting && <CheckboxMark isChecked={isSelected} />}
       onPress={
         isSelecting ? toggleSelection : () => navigation.navigate('Document', { documentId: document.id })
       }
@@ -72,17 +63,7 @@ export function SelectableDocumentRow(props: SelectableDocumentRowProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   detail: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   detailText: { flexShrink: 1 },
-  checkbox: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 11,
-    borderWidth: 1.5,
-    borderColor: colors.controlBorder,
-  },
-  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
-}));
+});
