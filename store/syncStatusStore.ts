@@ -20,6 +20,7 @@ export function createSyncActivityStore(archive: Archive) {
     const scheduler = new SyncScheduler(archive, set);
     return {
       phase: 'idle',
+      progress: 0,
       failureMessage: null,
       start: () => scheduler.start(),
       async syncNow() {

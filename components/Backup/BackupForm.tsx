@@ -55,7 +55,7 @@ export function BackupForm({
         <TextField
           {...INPUT_PROPS}
           label="Passphrase"
-          hint={`At least ${MIN_PASSPHRASE_LENGTH} characters. A few unrelated words work well.`}
+          hint={`At least ${MIN_PASSPHRASE_LENGTH} characters, such as four random words.`}
           error={visibleErrors.passphrase}
           onChangeText={setPassphrase}
         />
@@ -66,13 +66,13 @@ export function BackupForm({
           onChangeText={setConfirmation}
           onSubmitEditing={() => submit.run()}
         />
+        <Banner
+          icon={KeyRound}
+          tone="warning"
+          message="Write the passphrase down. Without it, nobody can open the backup."
+        />
         <Button label="Choose a folder and back up" isBusy={submit.isBusy} onPress={submit.run} />
       </Card>
-      <Banner
-        icon={KeyRound}
-        tone="warning"
-        message="Write the passphrase down. Without it, nobody can open the backup."
-      />
       {progress !== null && <TransferSheet title="Backing up" fraction={progress} onCancel={cancel} />}
       <DiscardGuard
         isEnabled={passphrase !== ''}

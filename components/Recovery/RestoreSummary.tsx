@@ -8,7 +8,7 @@ import { formatCount } from '@/models/formatters';
 function getMessage({ addedCount, skippedCount }: RestoreResult): string {
   if (skippedCount > 0) return `${formatCount(skippedCount, 'damaged item')} in iCloud had to be skipped.`;
   return addedCount > 0
-    ? 'Binders, deadlines and signatures are back too.'
+    ? 'Your binders and deadlines are back too.'
     : 'This phone already had every document in this copy.';
 }
 

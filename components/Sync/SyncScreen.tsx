@@ -41,7 +41,7 @@ export function SyncScreen() {
                 icon={Cloud}
                 tone="neutral"
                 title="Sync is off"
-                message="New documents and changes stay on this phone. A copy that is already in iCloud stays there."
+                message="New documents and changes stay on this phone."
               />
             )}
             <ListCard>
@@ -50,7 +50,7 @@ export function SyncScreen() {
                 <ListRow
                   icon={KeyRound}
                   title="Recovery code"
-                  subtitle="Opens your documents on a new iPhone"
+                  subtitle="For a new iPhone"
                   onPress={controls.viewCode}
                 />
               )}

@@ -26,7 +26,7 @@ export function useSyncStatus({
   damagedCount,
   lastSyncedAt,
 }: SyncSummary): SyncStatus {
-  const { phase, failureMessage } = useSharedStore(createSyncActivityStore);
+  const { phase, progress, failureMessage } = useSharedStore(createSyncActivityStore);
   const { formatDate } = useFormatters();
   const waitingTitle =
     pendingCount > 0 ? `${formatCount(pendingCount, 'document')} waiting` : 'Waiting to sync';
@@ -40,8 +40,7 @@ export function useSyncStatus({
     };
   }
   if (phase === 'running') {
-    const message =
-      pendingCount > 0 ? `${formatCount(pendingCount, 'document')} to go` : 'Checking for changes';
+    const message = progress > 0 ? `${Math.floor(progress * 100)}% done` : 'Checking for changes';
     return { icon: RefreshCw, tone: 'accent', title: 'Syncing…', message };
   }
   if (failureMessage !== null)

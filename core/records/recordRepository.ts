@@ -106,7 +106,7 @@ export async function writeRecord(
   await markRecordPending(transaction, record);
 }
 
-export async function markRecordPending(executor: SqlExecutor, { table, id }: RecordKey): Promise<void> {
+async function markRecordPending(executor: SqlExecutor, { table, id }: RecordKey): Promise<void> {
   await executor.query('INSERT INTO pending_records VALUES (?, ?, 0) ON CONFLICT DO NOTHING', [table, id]);
 }
 

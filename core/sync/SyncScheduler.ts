@@ -16,6 +16,8 @@ const POLL_INTERVAL_MS = 5 * 60_000;
 
 export interface SyncActivity {
   phase: 'idle' | 'running' | 'offline' | 'retrying' | 'failed';
+  /** The completed fraction of the current download or upload. */
+  progress: number;
   /** The reason for the last failure, in the user's words. */
   failureMessage: string | null;
 }
@@ -91,8 +93,8 @@ export class SyncScheduler {
       });
     }
     if (await replaceSyncState(database, 'error', 'pending')) await notifySubscribers(this.archive);
-    this.onActivity({ phase: 'running' });
-    await synchronize(this.archive);
+    this.onActivity({ phase: 'running', progress: 0 });
+    await synchronize(this.archive, (progress) => this.onActivity({ progress }));
     this.retryCount = 0;
     this.onActivity({ phase: 'idle', failureMessage: null });
     this.scheduleRun(POLL_INTERVAL_MS);

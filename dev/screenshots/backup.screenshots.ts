@@ -16,7 +16,6 @@ export const FLOWS: ScreenshotFlow[] = [
       await capture('mismatch');
       await page.getByLabel('Repeat passphrase').fill(SAMPLE_PASSPHRASE);
       await pressControl(page, 'Choose a folder');
-      await capture('progress');
       await waitForText(page, 'Backup saved');
       await capture('done');
     },

@@ -53,7 +53,7 @@ export const FLOWS: ScreenshotFlow[] = [
       await openSyncScreen(page, /documents waiting/);
       await capture('waiting');
       await page.evaluate(() => services.network.setOnline(true));
-      await waitForText(page, 'Syncing…');
+      await waitForText(page, /% done/);
       await capture('running');
     },
   },

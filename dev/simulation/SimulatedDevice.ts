@@ -28,7 +28,7 @@ export interface Faults {
   omissionProbability: number;
 }
 
-export const NO_FAULTS: Faults = { callsUntilCrash: Infinity, outageProbability: 0, omissionProbability: 0 };
+const NO_FAULTS: Faults = { callsUntilCrash: Infinity, outageProbability: 0, omissionProbability: 0 };
 
 /** A phone with the real core on real SQLite, whose database, files and sync store can fail at any call. */
 export class SimulatedDevice {
