@@ -41,6 +41,8 @@ test.each([
     'Finch Design',
     ['Oak Foods Ltd     Finch Design', 'Invoice', 'hello@finchdesign.com'],
   ],
+  ['a name joined with a heading', 'Ada Quill', ['Ada Quill INVOICE', 'Total  £10.00']],
+  ['joined columns of two parties', 'Finch GmbH', ['Invoice', 'Seller Buyer', 'Finch GmbH Oak AG']],
   ['a line with a logo read as characters', 'Verity College', ['<4 Verity College', 'Diploma']],
 ])('reads the sender from %s', (_source, expectedSender, rows) => {
   expect(extractFromRows(rows).sender.value).toBe(expectedSender);

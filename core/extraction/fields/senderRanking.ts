@@ -2,7 +2,8 @@ import { MIN_CONFIDENCE_THRESHOLD } from '../extraction';
 import type { Segment } from '../layout/segments';
 import { listNameWords, toSenderKey } from '../senderKey';
 import { hasKeyword } from '../text/keywords';
-import { isOrganisation, isRecipient, isStandalone, scoreMention } from './senderEvidence';
+import { isOrganisation, isRecipient, isStandalone } from './nameContext';
+import { scoreMention } from './senderEvidence';
 import { findNames, type NameMention } from './senderNames';
 
 export interface ScoredName {

@@ -158,8 +158,9 @@ export const GERMAN: Vocabulary = {
       other: 'lohnsteuer, steuerklasse, kontostand, guthabenzinsen, nettoverdienst, auszahlungsbetrag',
     },
     party: {
-      legalForm: 'gmbh, ggmbh, mbh, kg, kgaa, ohg, gbr, ug, vvag, aör, partg, mbb, e.v, e.k, e.u, gesmbh, haftungsbeschränkt',
-      ambiguousLegalForm: 'ag, eg, se, a.g, og, ev',
+      legalForm: `gmbh, ggmbh, mbh, kgaa, ohg, gbr, vvag, aör, partg, mbb, e.v, e.k, e.u, gesmbh,
+        haftungsbeschränkt`,
+      ambiguousLegalForm: 'ag, eg, se, a.g, og, ev, kg, ug',
       organisation: `stadtwerke, *werke, stadt, gemeinde, landkreis, *amt, *praxis, praxis, *klinik,
         klinikum, apotheke, *apotheke, *versicherung, versicherungen, *kasse, *verein, *schule, schule,
         gymnasium, universität, *verwaltung, *betrieb, *service, *technik, autohaus, bäckerei, *markt,
