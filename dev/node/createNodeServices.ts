@@ -86,6 +86,6 @@ export function createNodeServices<Files extends FileSystem>(fileSystem: Files, 
     databaseDriver: new SynchronousDatabaseDriver(() => createDatabase(databasePath)),
     imageProcessor: new CanvasImageProcessor(runtime),
     pdfReader: new PdfJsReader(runtime),
-    textRecognizer: new TesseractTextRecognizer(fileSystem, createOcrWorker),
+    textRecognizer: new TesseractTextRecognizer(fileSystem, createOcrWorker, runtime),
   });
 }

@@ -29,7 +29,9 @@ export class PdfJsReader implements PdfReader {
       return {
         pageCount: pdf.numPages,
         renderPage: async (pageIndex, maxEdge) => this.renderPage(await pdf.getPage(pageIndex + 1), maxEdge),
-        getTextLayer: async (pageIndex) => this.getTextLayer(await pdf.getPage(pageIndex + 1)),
+        // As on the phone, a damaged content stream has no text layer and the page goes to OCR.
+        getTextLayer: async (pageIndex) =>
+          this.getTextLayer(await pdf.getPage(pageIndex + 1)).catch(() => null),
         close: () => loadingTask.destroy(),
       };
     } catch (error) {
