@@ -49,7 +49,6 @@ function HomeContent({ data }: { data: HomeData }) {
         </Section>
       </FadeInView>
       <FadeInView order={2}>
-        {' '}
         <Section
           title="Recent"
           action={{
