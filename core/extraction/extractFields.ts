@@ -60,6 +60,7 @@ export function extractFields(input: ExtractionInput): Extraction {
     ),
     isDueDateMissing: type === 'invoice' && !isSettled && dueDate.value === null,
     subjectLine: heading ? getSubjectLine(heading) : null,
-    topic: findTopic(document.segments, MIN_TOPIC_KEYWORD_COUNT),
+    topic:
+      findTopic(heading ? [heading.segment] : [], 1) ?? findTopic(document.segments, MIN_TOPIC_KEYWORD_COUNT),
   };
 }

@@ -52,7 +52,13 @@ test.each([
     { period: { count: 3, unit: 'month' } },
   ],
   ['Kündigung spätestens am 17.04.2027', { lastDay: '2027-04-17' }],
+  ['You may end it by giving one month’s notice.', { period: { count: 1, unit: 'month' } }],
   ['You may cancel within 14 days.', null],
+  ['We renew the policy for six months unless we send you notice.', null],
+  [
+    'Looptijd      12 maanden vanaf de ingangsdatum\nOpzegtermijn  1 maand',
+    { period: { count: 1, unit: 'month' } },
+  ],
 ])('reads the notice in "%s"', (row, expectedNotice) => {
   expect(extractFromRows(['Contract', row]).notice).toEqual(expectedNotice);
 });

@@ -5,17 +5,20 @@ import { hasKeyword, includesKind } from '../text/keywords';
 import { getSubject } from '../values/dateRoles';
 import { addDuration, type DurationMention } from '../values/durations';
 
-function isNoticePeriod({ label, segment, value }: DurationMention): boolean {
+/** In characters, from a duration to the word "notice" or "expiry" after it. */
+const MAX_KEYWORD_DISTANCE = 16;
+const MAX_NOTICE_MONTH_COUNT = 6;
+
+function isNoticePeriod({ label, segment, value, end }: DurationMention): boolean {
   // "Cancel within 14 days" is a cooling-off period, and "renews for 12 months" is a term.
-  const isTooLong = value.unit === 'year' || (value.unit === 'month' && value.count > 6);
+  const isTooLong = value.unit === 'year' || (value.unit === 'month' && value.count > MAX_NOTICE_MONTH_COUNT);
   if (isTooLong || includesKind(label.preceding.slice(0, 1), 'within', 'term')) return false;
-  const subject = getSubject(label);
+  const following = label.following.filter(({ start }) => start - end <= MAX_KEYWORD_DISTANCE);
+  const subject = getSubject({ ...label, following });
   if (subject === 'unrelated') return false;
-  return (
-    subject === 'notice' ||
-    includesKind(label.following, 'notice') ||
-    (hasKeyword(segment, 'date', 'notice') && includesKind(label.following, 'end'))
-  );
+  const countsFromExpiry = includesKind(following, 'end') && hasKeyword(segment, 'date', 'notice');
+
+  return subject === 'notice' || countsFromExpiry || includesKind(following, 'notice');
 }
 
 /** Returns the stated last day to give notice, or else the notice period. */

@@ -33,7 +33,10 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   if (words.length < MIN_WRAPPED_WORD_COUNT || /[.!?:]$/.test(lastWord)) return false;
   const lowerCaseWordCount = words.filter((word) => LOWER_CASE_WORD_PATTERN.test(word)).length;
   if (lowerCaseWordCount < 2 || LABEL_START_PATTERN.test(lower.text) || isValueRow(lower.text)) return false;
-  if (LOWER_CASE_WORD_PATTERN.test(lower.text) || OPEN_ENDING_PATTERN.test(lastWord)) return true;
+  if (LOWER_CASE_WORD_PATTERN.test(lower.text)) return true;
+  // A short last line of a sentence ends in punctuation; without it, this is the next cell of a table.
+  if (lower.text.split(' ').length <= 2 && !/[.,;!?]$/.test(lower.text)) return false;
+  if (OPEN_ENDING_PATTERN.test(lastWord)) return true;
   return words.length >= MIN_LONG_LINE_WORD_COUNT && lowerCaseWordCount >= 4;
 }
 

@@ -245,7 +245,7 @@ export const ENGLISH: Vocabulary = {
       vehicle: 'car, cars, vehicle, vehicles, garage, mot, tyres, tires, mileage, odometer, motors, parking',
       tax: 'taxes, council tax, property tax, income tax, tax return, tax office, hmrc, irs, self assessment',
       education: 'education, school, college, university, tuition, diploma, student, nursery, childcare',
-      work: 'work, job, payslip, payslips, salary, employer, employee, employment, gross pay, net pay, pension',
+      work: 'payslip, payslips, salary, employer, employee, employment, gross pay, net pay, pension',
       pets: 'pet, pets, vet, vets, veterinary, animal, canine, feline, dog, cat',
       banking: 'banking, finance, finances, bank statement, closing balance, loan, overdraft, savings account',
       warranties: 'warranties, guarantees',
