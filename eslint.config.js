@@ -38,6 +38,12 @@ const MISSING_ON_HERMES = [
   ),
 ].map((restriction) => ({ ...restriction, message: 'Hermes or React Native does not implement it.' }));
 
+const NON_TEXT_ELEMENT = ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/]))';
+const TEXT_OUTSIDE_TEXT_COMPONENT = {
+  selector: `${NON_TEXT_ELEMENT} > JSXText[value=/\\S|^ +$/], ${NON_TEXT_ELEMENT} > JSXExpressionContainer > :matches(Literal, TemplateLiteral)`,
+  message: 'Text outside a Text component is an error on a phone, but not in the preview.',
+};
+
 function createLayerConfig([directory, { allowed, forbiddenLibraries }]) {
   const patterns = [
     {
@@ -61,6 +67,7 @@ function createLayerConfig([directory, { allowed, forbiddenLibraries }]) {
       '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
       'no-restricted-globals': ['error', 'Buffer', 'process', 'window', 'document', 'crypto', '__DEV__'],
+      'no-restricted-syntax': ['error', TEXT_OUTSIDE_TEXT_COMPONENT],
       'no-console': 'error',
     },
   };
