@@ -9,7 +9,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { BINDER_COLOURS, BINDER_ICON_NAMES, type BinderIconName } from '@/models/binder';
 import { getBinderForeground } from '@/styles/binderColors';
 
-function OptionGrid({ label, children }: { label: string; children: ReactNode }) {
+function PickerGrid({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View style={styles.field}>
       <AppText variant="secondaryStrong" color="secondaryText">
@@ -24,7 +24,7 @@ function OptionGrid({ label, children }: { label: string; children: ReactNode })
 
 export function ColourPicker({ value, onChange }: { value: string; onChange(colour: string): void }) {
   return (
-    <OptionGrid label="Colour">
+    <PickerGrid label="Colour">
       {Object.entries(BINDER_COLOURS).map(([name, colour]) => (
         <Touchable
           key={name}
@@ -39,7 +39,7 @@ export function ColourPicker({ value, onChange }: { value: string; onChange(colo
           </View>
         </Touchable>
       ))}
-    </OptionGrid>
+    </PickerGrid>
   );
 }
 
@@ -55,7 +55,7 @@ export function IconPicker({
   const { colors } = useTheme();
   const selectedColors = { background: colour, foreground: getBinderForeground(colour) };
   return (
-    <OptionGrid label="Icon">
+    <PickerGrid label="Icon">
       {BINDER_ICON_NAMES.map((name) => (
         <Touchable
           key={name}
@@ -72,7 +72,7 @@ export function IconPicker({
           />
         </Touchable>
       ))}
-    </OptionGrid>
+    </PickerGrid>
   );
 }
 

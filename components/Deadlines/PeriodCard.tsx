@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { Card } from '@/components/ui/Card';
 import { PeriodHeader } from '@/components/ui/PeriodHeader';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 
 const ACTIVATION_DISTANCE = 16;
 const STEP_DISTANCE = 50;
@@ -22,6 +23,7 @@ interface PeriodCardProps {
 
 /** Shows one month or year. The arrows and a horizontal swipe move to the previous or next one. */
 export function PeriodCard({ title, periodName, onStep, children }: PeriodCardProps) {
+  const isNarrow = useIsNarrowScreen();
   const offset = useSharedValue(0);
   const contentStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - Math.abs(offset.get()) / FADE_DISTANCE),
@@ -46,7 +48,7 @@ export function PeriodCard({ title, periodName, onStep, children }: PeriodCardPr
     });
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <PeriodHeader title={title} periodName={periodName} onStep={slideToPeriod} />
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.viewport}>
@@ -59,5 +61,7 @@ export function PeriodCard({ title, periodName, onStep, children }: PeriodCardPr
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 8, paddingTop: 4, paddingBottom: 10 },
+  // Seven day cells of 44 pt need 308 pt of a 320 pt screen.
+  narrowCard: { marginHorizontal: -10, paddingHorizontal: 0 },
   viewport: { overflow: 'hidden' },
 });

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/OptionSheet';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { TextSheet } from '@/components/ui/TextSheet';
 import { useAction } from '@/components/ui/useAction';
 import { useQueryStore } from '@/context/ArchiveContext';
@@ -21,7 +22,8 @@ interface BinderSheetProps {
 
 export function BinderSheet(props: BinderSheetProps) {
   const { title = 'Binder', selectedId, isSelectable, onSelect, onClose } = props;
-  const { data: binders = [], createBinder } = useQueryStore(createBinderStore);
+  const store = useQueryStore(createBinderStore);
+  const { data: binders = [], createBinder } = store;
   const [isCreating, setIsCreating] = useState(false);
   const [nameError, setNameError] = useState<string>();
 
@@ -58,7 +60,11 @@ export function BinderSheet(props: BinderSheetProps) {
       onSelect={selectBinder}
       onClose={onClose}
     >
-      <Button label="New binder" variant="secondary" icon={Plus} onPress={() => setIsCreating(true)} />
+      <QueryContent query={store}>
+        {() => (
+          <Button label="New binder" variant="secondary" icon={Plus} onPress={() => setIsCreating(true)} />
+        )}
+      </QueryContent>
     </OptionSheet>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useFormatters } from '@/context/FormattersContext';
 import { useTheme } from '@/context/ThemeContext';
 import { FREE_DOCUMENT_LIMIT } from '@/core/license/license';
@@ -21,11 +22,12 @@ interface FigureTileProps {
 
 function FigureTile({ icon: Icon, figure, label, onPress }: FigureTileProps) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card style={styles.tile}>
       <Touchable aria-label={`${label}: ${figure}`} onPress={() => onPress()} style={styles.content}>
         <View style={styles.figure}>
-          <Icon size={16} color={colors.accent} />
+          {!isNarrow && <Icon size={16} color={colors.accent} />}
           <AppText variant="figure">{figure}</AppText>
         </View>
         <AppText variant="label" color="secondaryText">
@@ -68,7 +70,7 @@ export function FigureTiles({ data }: { data: HomeData }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1 },
+  tile: { flexGrow: 1, minWidth: '28%' },
   content: { gap: 3, paddingHorizontal: 11, paddingVertical: 12 },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 });

@@ -1,17 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { BinderIcon } from '@/components/ui/BinderMarks';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { useFormatters } from '@/context/FormattersContext';
 import { useToday } from '@/context/TodayContext';
 import type { BinderSummary, NextDeadline } from '@/core/binders/binderSummaries';
 import { getCalendarDate } from '@/models/calendarDate';
 import { formatCount } from '@/models/formatters';
 import { getDeadlineTone } from './deadlineTone';
-
-const MIN_WIDTH_FOR_BADGE_AND_CHEVRON = 360;
 
 function DueBadge({ deadline }: { deadline: NextDeadline }) {
   const { formatDate } = useFormatters();
@@ -31,7 +29,7 @@ function formatContents({ totalDocumentCount, childCount }: BinderSummary): stri
 
 export function BinderList({ binders }: { binders: BinderSummary[] }) {
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_BADGE_AND_CHEVRON;
+  const isNarrow = useIsNarrowScreen();
   return (
     <ListCard>
       {binders.map((binder) => (

@@ -40,6 +40,7 @@ function Day({ date, isSelected }: { date: CalendarDate; isSelected: boolean }) 
 
 /** The library's header has fixed labels and knows few locales, so the library draws the days only. */
 export function DateSheet({ title, value, onSelect, onClear, onClose }: DateSheetProps) {
+  const styles = useStyles();
   const { formatDate } = useFormatters();
   const { firstWeekday } = useServices().deviceInfo;
   const today = useToday();
@@ -62,7 +63,7 @@ export function DateSheet({ title, value, onSelect, onClear, onClose }: DateShee
           }}
         />
       ) : (
-        <View>
+        <View style={styles.calendar}>
           <PeriodHeader
             title={formatDate(getDateInMonth(month), 'monthYear')}
             periodName="month"
@@ -91,6 +92,8 @@ export function DateSheet({ title, value, onSelect, onClear, onClose }: DateShee
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Seven day cells of 44 pt need 308 pt of a 320 pt screen.
+  calendar: { marginHorizontal: -14 },
   day: {
     flex: 1,
     alignSelf: 'stretch',

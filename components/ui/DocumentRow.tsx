@@ -55,8 +55,9 @@ export function DocumentRow({ document, leading, detail, ...pressableProps }: Do
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 11 },
   text: { flex: 1, gap: 1 },
-  titleLine: { flexDirection: 'row', gap: 10 },
-  title: { flex: 1 },
+  // A wide amount wraps below the title and does not truncate it.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96, minWidth: 0 },
   line: { flexDirection: 'row' },
   date: { flexShrink: 0 },
   sender: { flexShrink: 1 },

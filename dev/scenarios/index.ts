@@ -3,6 +3,7 @@ import { BASE_SCENARIOS } from './base';
 import { CAPTURE_SCENARIOS } from './capture';
 import { DEADLINES_SCENARIOS } from './deadlines';
 import { EXPORT_SCENARIOS } from './export';
+import { FAILURE_SCENARIOS } from './failures';
 import { LIBRARY_SCENARIOS } from './library';
 import { LOCK_SCENARIOS } from './lock';
 import type { Scenario } from './scenario';
@@ -14,6 +15,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   ...CAPTURE_SCENARIOS,
   ...DEADLINES_SCENARIOS,
   ...EXPORT_SCENARIOS,
+  ...FAILURE_SCENARIOS,
   ...LIBRARY_SCENARIOS,
   ...LOCK_SCENARIOS,
   ...SEARCH_SCENARIOS,

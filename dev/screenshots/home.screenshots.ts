@@ -15,5 +15,6 @@ function createLaunchFlow(name: string, scenario: string, expectedText: string):
 export const FLOWS: ScreenshotFlow[] = [
   createLaunchFlow('home', 'empty', 'No documents yet'),
   createLaunchFlow('home', 'household', 'Recent'),
+  createLaunchFlow('home', 'extreme-document', 'Recent'),
   createLaunchFlow('launch', 'newer-database', 'newer version'),
 ];

@@ -45,6 +45,16 @@ export const FLOWS: ScreenshotFlow[] = [
       await capture('listening');
     },
   },
+  {
+    name: 'search-extreme',
+    scenario: 'extreme-document',
+    async run(page, capture) {
+      await pressControl(page, 'Search', 'tab');
+      await capture('examples');
+      await searchFor(page, 'Northumberland & Borders Building Society mortgage over 1,000,000', /^Over £/);
+      await capture('results');
+    },
+  },
   createHintFlow('search-microphone-denied', 'household,microphone-denied', /allow Duefolio/),
   createHintFlow('search-speech-download', 'household,speech-download-required', /speech files/),
   createHintFlow('search-empty', 'empty,speech-unsupported', /Voice search is off/),

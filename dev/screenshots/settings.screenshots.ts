@@ -4,7 +4,7 @@ import type { ScreenshotFlow } from './screenshot';
 export const FLOWS: ScreenshotFlow[] = [
   {
     name: 'settings',
-    scenario: 'household,sender-rules',
+    scenario: 'household,extreme-document,sender-rules',
     async run(page, capture) {
       await pressControl(page, 'Settings');
       await capture('main');
