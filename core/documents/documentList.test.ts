@@ -3,6 +3,7 @@ import type { SqlExecutor } from '@/core/database/Database';
 import { addBinder, addLetter } from '@/dev/samples/libraryFixtures';
 import { createTestArchive } from '@/test/createTestArchive';
 import { listDocuments, listFilterOptions, type DocumentFilter } from './documentList';
+import { updateDocument } from './updateDocument';
 
 let archive: Archive;
 let binderId: string;
@@ -38,6 +39,40 @@ test.each<[DocumentFilter, string[]]>([
   [{ type: 'invoice', year: '2024' }, ['Oldest']],
 ])('filters by %j', async (filter, expectedTitles) => {
   expect(await listTitles({ binderId, ...filter })).toEqual(expectedTitles);
+});
+
+describe('at 00:30 on 1 January in Auckland, which is 31 December in UTC', () => {
+  // Jest's own process.env is a copy that does not change the time zone.
+  const { env } = process.getBuiltinModule('process');
+  const previousTimeZone = env.TZ;
+
+  beforeAll(() => void (env.TZ = 'Pacific/Auckland'));
+
+  afterAll(() => {
+    if (previousTimeZone === undefined) delete env.TZ;
+    else env.TZ = previousTimeZone;
+  });
+
+  async function addLetterAtNewYear(docDate: string | null) {
+    const device = await createTestArchive();
+    device.services.clock.setNow(new Date('2026-12-31T11:30:00Z'));
+    const binder = await addBinder(device.archive, 'Utilities');
+    return { ...device, documentId: await addLetter(device.archive, binder, { docDate }) };
+  }
+
+  test('an undated document belongs to the new year', async () => {
+    const device = await addLetterAtNewYear(null);
+
+    expect((await listFilterOptions(device.archive.database)).years).toEqual(['2027']);
+  });
+
+  test('a document whose date is cleared belongs to the new year', async () => {
+    const device = await addLetterAtNewYear('2024-05-01');
+
+    await updateDocument(device.archive, device.documentId, { docDate: null });
+
+    expect((await listFilterOptions(device.archive.database)).years).toEqual(['2027']);
+  });
 });
 
 test('offers only the types and years that occur in the binder', async () => {

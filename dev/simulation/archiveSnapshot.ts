@@ -2,7 +2,7 @@ import type { Archive } from '@/core/archive/Archive';
 import { encodeHex } from '@/core/bytes';
 import type { ReplicatedTable, RowValues } from '@/core/records/record';
 
-export const LOCAL_COLUMNS = ['rowNumber', 'syncState', 'notificationId', 'calendarEventId'];
+export const LOCAL_COLUMNS = ['rowNumber', 'syncState', 'addedDate', 'notificationId', 'calendarEventId'];
 
 export type ArchiveSnapshot = Record<ReplicatedTable, RowValues[]> & { fileHashes: Record<string, string> };
 

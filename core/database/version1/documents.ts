@@ -1,3 +1,8 @@
+/** A generated column cannot use 'localtime', which is not deterministic. */
+const SET_ADDED_DATE = `WHEN new.docDate IS NULL BEGIN
+  UPDATE documents SET addedDate = date(new.createdAt, 'localtime') WHERE rowNumber = new.rowNumber;
+END`;
+
 export const DOCUMENT_SCHEMA = `
 CREATE TABLE documents (
   -- A rowid that VACUUM preserves, for the full-text index.
@@ -21,7 +26,9 @@ CREATE TABLE documents (
   createdAt TEXT NOT NULL,
   updatedAt TEXT NOT NULL,
   syncState TEXT NOT NULL,
-  sortDate TEXT GENERATED ALWAYS AS (coalesce(docDate, substr(createdAt, 1, 10))) STORED,
+  -- The local day of createdAt. The documents_added_date_* triggers set it once docDate is null.
+  addedDate TEXT,
+  sortDate TEXT GENERATED ALWAYS AS (coalesce(docDate, addedDate)) STORED,
   -- Last, so that reading any other column loads no overflow page.
   ocrText TEXT NOT NULL
 );
@@ -32,6 +39,9 @@ CREATE INDEX documents_by_type ON documents (type, sortDate);
 CREATE INDEX documents_with_tags ON documents (tags) WHERE tags <> '[]';
 CREATE INDEX documents_by_creation ON documents (createdAt);
 CREATE INDEX documents_by_sender ON documents (senderKey, createdAt);
+
+CREATE TRIGGER documents_added_date_insert AFTER INSERT ON documents ${SET_ADDED_DATE};
+CREATE TRIGGER documents_added_date_update AFTER UPDATE OF docDate, createdAt ON documents ${SET_ADDED_DATE};
 
 CREATE TRIGGER documents_count_insert AFTER INSERT ON documents BEGIN
   UPDATE binders SET documentCount = documentCount + 1 WHERE id = new.binderId;
