@@ -1,4 +1,5 @@
 import { countDocuments } from '@/core/documents/documentQueries';
+import { runExportJob } from '@/core/export/exportJobs';
 import { DatabaseKeyError } from '@/core/ports/databaseDriver';
 import { addDocument, addDraft } from '@/dev/samples/addDocument';
 import { createLetterPdf } from '@/dev/samples/letterPdf';
@@ -48,4 +49,14 @@ test('keeps the files of a draft', async () => {
   await openArchive(services);
 
   expect(listStoredFiles(services)).toHaveLength(2);
+});
+
+test('marks an export that a crash interrupted as failed', async () => {
+  const { archive, services } = await createTestArchive();
+  const request = { scope: { kind: 'all' }, format: 'csv', withFiles: false } as const;
+  await new Promise((onStarted) => runExportJob(archive, request, () => new Promise(() => onStarted(null))));
+
+  const { database } = await openArchive(services);
+
+  expect(await database.query('SELECT status FROM export_jobs')).toEqual([{ status: 'failed' }]);
 });

@@ -2,6 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { encodeHex } from '@/core/bytes';
 import { Database } from '@/core/database/Database';
 import { migrateDatabase } from '@/core/database/migrate';
+import { failInterruptedExportJobs } from '@/core/export/exportJobs';
 import { ATTACHMENT_DIRECTORY, AttachmentStore } from '@/core/files/AttachmentStore';
 import { ThumbnailCache } from '@/core/files/thumbnailCache';
 import { KEY_LENGTH } from '@/core/ports/cryptoProvider';
@@ -41,7 +42,8 @@ export async function openArchive(services: Services): Promise<Archive> {
     database,
     crypto.deriveKey(masterKey, 'duefolio attachments'),
   );
-  // A full disk must not prevent reading. The candidates stay recorded for the next launch.
-  await attachments.deleteAllOrphans().catch(() => undefined);
+  await attachments.deleteAllOrphans();
+  // A full disk must not prevent reading.
+  await failInterruptedExportJobs(database).catch(() => undefined);
   return { services, database, attachments, thumbnails: new ThumbnailCache(attachments) };
 }

@@ -21,19 +21,21 @@ export async function runExportJob<Result>(
     withFiles,
     status: 'running',
   };
-  await database.writeSilently(async (transaction) => {
-    // One export runs at a time, so a job that is still running ended with its process.
-    await transaction.query(`UPDATE export_jobs SET status = 'failed' WHERE status = 'running'`);
-    await insertRow(transaction, 'export_jobs', job);
-  });
+  await insertRow(database, 'export_jobs', job);
   let status: ExportJob['status'] = 'failed';
   try {
     const result = await operation();
     status = 'done';
     return result;
   } finally {
-    await updateRow(database, 'export_jobs', job.id, { status });
+    // A full disk must not replace the export's own result. The next launch marks the job as failed.
+    await updateRow(database, 'export_jobs', job.id, { status }).catch(() => undefined);
   }
+}
+
+/** Call it at launch, when a job that is still running has ended with its process. */
+export async function failInterruptedExportJobs(executor: SqlExecutor): Promise<void> {
+  await executor.query(`UPDATE export_jobs SET status = 'failed' WHERE status = 'running'`);
 }
 
 /** Returns the options of the last completed export, or the defaults. */

@@ -93,8 +93,9 @@ export class AttachmentStore {
     return this.deleteOrphans('TRUE', []);
   }
 
-  private deleteOrphans(condition: string, parameters: string[]): Promise<void> {
-    return this.database.writeSilently(async (transaction) => {
+  /** Never rejects: the caller's own result stands, and the candidates stay recorded for the next launch. */
+  private async deleteOrphans(condition: string, parameters: string[]): Promise<void> {
+    const deletion = this.database.writeSilently(async (transaction) => {
       const orphans = await transaction.query<{ path: string }>(
         `SELECT path FROM orphan_candidates candidate WHERE ${condition}
            AND NOT EXISTS (SELECT 1 FROM pages WHERE filePath = candidate.path)
@@ -105,6 +106,7 @@ export class AttachmentStore {
       for (const { path } of orphans) this.services.fileSystem.delete(this.getUri(path));
       await transaction.query(`DELETE FROM orphan_candidates WHERE ${condition}`, parameters);
     });
+    await deletion.catch(() => undefined);
   }
 
   private getUri(path: string): string {

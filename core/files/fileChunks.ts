@@ -29,21 +29,23 @@ export function readFileBytes(fileSystem: FileSystem, uri: string): Uint8Array {
   }
 }
 
-/** Deletes the partial file if `chunks` or a write throws. */
+/** Deletes the partial file if `chunks`, a write or the close throws. */
 export async function writeFileChunks(
   fileSystem: FileSystem,
   uri: string,
   chunks: ByteChunks,
 ): Promise<void> {
-  const writer = fileSystem.openWriter(uri);
   try {
-    for await (const chunk of chunks) writer.write(chunk);
+    const writer = fileSystem.openWriter(uri);
+    try {
+      for await (const chunk of chunks) writer.write(chunk);
+    } finally {
+      writer.close();
+    }
   } catch (error) {
-    writer.close();
     fileSystem.delete(uri);
     throw error;
   }
-  writer.close();
 }
 
 /** Returns the SHA-256 of the file, in hex. */
