@@ -24,11 +24,15 @@ export const STORAGE_FULL_MESSAGE = 'This phone is out of storage. Free up some 
 
 const STORAGE_FULL_PATTERN = /ENOSPC|no space left|disk is full|enough space|out of space/i;
 
+export function isStorageFullError(error: unknown): boolean {
+  return STORAGE_FULL_PATTERN.test(String(error));
+}
+
 /** Returns the text to show for `error`, never the exception's own message. */
 export function getUserMessage(
   error: unknown,
   fallbackMessage = 'Something went wrong. Please try again.',
 ): string {
   if (error instanceof UserFacingError) return error.userMessage;
-  return STORAGE_FULL_PATTERN.test(String(error)) ? STORAGE_FULL_MESSAGE : fallbackMessage;
+  return isStorageFullError(error) ? STORAGE_FULL_MESSAGE : fallbackMessage;
 }

@@ -1,6 +1,6 @@
 import type { Archive } from '@/core/archive/Archive';
 import { getDocument, listCurrentPages } from '@/core/documents/documentQueries';
-import { loadPageImage, type PageImage } from '@/core/signatures/pageImage';
+import { loadPageImage, type PageImage } from '@/core/documents/pageImage';
 import { addSignature, deleteSignature, listSignatures } from '@/core/signatures/signatures';
 import { restoreOriginalPage, signPage } from '@/core/signatures/signPage';
 import type { Page } from '@/models/page';

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { createThemedStyles, useTheme } from '@/context/ThemeContext';
-import type { PageImage } from '@/core/signatures/pageImage';
+import type { PageImage } from '@/core/documents/pageImage';
 import type { Page, Size } from '@/models/page';
 import type { QueryState } from '@/store/queryStore';
 import { SCREEN_MARGIN } from '@/styles/metrics';

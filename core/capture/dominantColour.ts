@@ -1,6 +1,7 @@
 import { decode } from 'jpeg-js';
 import type { Archive } from '@/core/archive/Archive';
-import { createTemporaryUri, readFileBytes } from '@/core/files/fileChunks';
+import { decryptToTemporaryFile } from '@/core/documents/pageImage';
+import { readFileBytes } from '@/core/files/fileChunks';
 
 const SAMPLE_EDGE = 64;
 const MIN_CHROMA = 28;
@@ -46,15 +47,11 @@ function findDominantColour(rgbaPixels: Uint8Array): string {
     : 'white';
 }
 
-export async function getThumbnailColour(
-  { attachments, services }: Archive,
-  thumbnailPath: string,
-): Promise<string> {
-  const { fileSystem, imageProcessor } = services;
-  const thumbnailUri = createTemporaryUri(services, 'thumbnail.jpg');
+export async function getThumbnailColour(archive: Archive, thumbnailPath: string): Promise<string> {
+  const { fileSystem, imageProcessor } = archive.services;
+  const thumbnailUri = await decryptToTemporaryFile(archive, thumbnailPath, 'thumbnail.jpg');
   const temporaryUris = [thumbnailUri];
   try {
-    await attachments.decryptToFile(thumbnailPath, thumbnailUri);
     const sample = await imageProcessor.createJpeg(thumbnailUri, { maxEdge: SAMPLE_EDGE });
     temporaryUris.push(sample.uri);
     return findDominantColour(decode(readFileBytes(fileSystem, sample.uri), { useTArray: true }).data);

@@ -21,6 +21,8 @@ const draftPageSchema = z.object({
   pdfPassword: z.string().nullable(),
   sourceHash: z.string(),
   text: pageTextSchema,
+  /** True while `text` is empty because OCR has not run. A photo is stored first, so that it survives a crash. */
+  isTextPending: z.boolean(),
   /** The text at rotation 0, kept while the page is rotated, because OCR is less exact than a PDF's text layer. */
   unrotatedText: pageTextSchema.optional(),
 });

@@ -1,6 +1,6 @@
 import type { Archive } from '@/core/archive/Archive';
 import type { SqlExecutor, Transaction } from '@/core/database/Database';
-import { draftSchema, type Draft } from './draft';
+import { draftSchema, type Draft, type DraftPage } from './draft';
 
 export async function getDraft(executor: SqlExecutor, draftId: string): Promise<Draft | null> {
   const [row] = await executor.query<{ content: string }>('SELECT content FROM drafts WHERE id = ?', [
@@ -39,6 +39,16 @@ export function updateDraft(
     const draft = await getDraft(transaction, draftId);
     if (draft) await putDraft(transaction, getUpdatedDraft(draft));
   });
+}
+
+/** Also deletes the files of the pages that `getPages` drops. */
+export async function updatePages(
+  archive: Archive,
+  draftId: string,
+  getPages: (pages: DraftPage[]) => DraftPage[],
+): Promise<void> {
+  await updateDraft(archive, draftId, (draft) => ({ ...draft, pages: getPages(draft.pages) }));
+  await archive.attachments.deleteReleasedFiles();
 }
 
 export async function discardDrafts({ attachments, database }: Archive, draftIds: string[]): Promise<void> {

@@ -6,8 +6,9 @@ import type { Extraction } from '@/core/extraction/extraction';
 import type { LocalDateTime } from '@/models/calendarDate';
 import { REMINDER_TIME } from '@/models/deadline';
 import type { Draft } from './draft';
-import { getDraft } from './draftRepository';
+import { getDraft, updateDraft } from './draftRepository';
 import { listUncertainFields } from './fieldStatus';
+import { applyRecognizedTexts, recognizePendingPages } from './pendingText';
 import { createProposal, extractDraftFields, type Proposal } from './proposal';
 import { planDeadlines } from './saveDraft';
 
@@ -41,6 +42,15 @@ function listReminderTimes(archive: Archive, proposal: Proposal): LocalDateTime[
   return [...new Set(reminderTimes)].sort();
 }
 
+/** Completes the OCR that a crash or a failure left pending. */
+async function getRecognizedDraft(archive: Archive, draftId: string): Promise<Draft | null> {
+  const draft = await getDraft(archive.database, draftId);
+  const texts = await recognizePendingPages(archive, draft?.pages ?? []);
+  if (texts.size === 0) return draft;
+  await updateDraft(archive, draftId, (storedDraft) => applyRecognizedTexts(storedDraft, texts));
+  return getDraft(archive.database, draftId);
+}
+
 /** Returns null for a draft that was saved or discarded. */
 export type ReviewLoader = (draftId: string) => Promise<DraftReview | null>;
 
@@ -49,8 +59,8 @@ export function createReviewLoader(archive: Archive): ReviewLoader {
   const extractionCache = new Map<string, { pagesVersion: string; extraction: Extraction }>();
 
   async function getExtraction(draft: Draft): Promise<Extraction> {
-    // Rotating a page replaces its thumbnail, so these paths identify the text and its order.
-    const pagesVersion = draft.pages.map(({ thumbnailPath }) => thumbnailPath).join();
+    // Rotating a page replaces its thumbnail, so these values identify the text and its order.
+    const pagesVersion = draft.pages.map((page) => [page.thumbnailPath, page.isTextPending]).join();
     const cached = extractionCache.get(draft.id);
     if (cached?.pagesVersion === pagesVersion) return cached.extraction;
     await yieldToEventLoop();
@@ -60,7 +70,7 @@ export function createReviewLoader(archive: Archive): ReviewLoader {
   }
 
   return async (draftId) => {
-    const draft = await getDraft(archive.database, draftId);
+    const draft = await getRecognizedDraft(archive, draftId);
     if (!draft) return null;
     const proposal = await createProposal(archive, await getExtraction(draft), draft.corrections);
     const duplicate = await findDuplicate(archive.database, draft);

@@ -1,19 +1,10 @@
 import type { Archive } from '@/core/archive/Archive';
-import { withPageImage } from '@/core/signatures/pageImage';
+import { withPageImage } from '@/core/documents/pageImage';
 import { ROTATIONS } from '@/models/page';
 import { getPageKey, type DraftPage } from './draft';
-import { getDraft, putDraft, updateDraft } from './draftRepository';
+import { getDraft, putDraft, updatePages } from './draftRepository';
 import { OCR_RENDER_EDGE, recognizePage } from './readPages';
 import { storeThumbnail } from './storeThumbnail';
-
-async function updatePages(
-  archive: Archive,
-  draftId: string,
-  getPages: (pages: DraftPage[]) => DraftPage[],
-): Promise<void> {
-  await updateDraft(archive, draftId, (draft) => ({ ...draft, pages: getPages(draft.pages) }));
-  await archive.attachments.deleteReleasedFiles();
-}
 
 /** Does nothing if it is the draft's only page. */
 export function removePage(archive: Archive, draftId: string, pageKey: string): Promise<void> {
@@ -47,7 +38,7 @@ function createRotatedPage(archive: Archive, page: DraftPage): Promise<DraftPage
       unrotatedText: rotation === 0 ? undefined : unrotatedText,
       thumbnailPath: await storeThumbnail(archive, image.uri),
     }),
-    OCR_RENDER_EDGE,
+    { maxEdge: OCR_RENDER_EDGE },
   );
 }
 

@@ -1,12 +1,14 @@
 import { getTimestamp, type Archive } from '@/core/archive/Archive';
+import type { Transaction } from '@/core/database/Database';
 import { STORAGE_FULL_MESSAGE, throwIfCancelled, UserFacingError } from '@/core/errors';
 import { hashFile } from '@/core/files/fileChunks';
 import type { PickedFile } from '@/core/ports/filePicker';
 import type { FileSystem } from '@/core/ports/fileSystem';
 import type { DocumentSource } from '@/models/document';
 import type { Draft, DraftPage } from './draft';
-import { getDraft, putDraft } from './draftRepository';
+import { discardDrafts, getDraft, putDraft, updateDraft, updatePages } from './draftRepository';
 import { ImportError, MAX_PAGE_COUNT } from './importErrors';
+import { applyRecognizedTexts, recognizePendingPages } from './pendingText';
 import { readPages, type ReadOptions } from './readPages';
 import { storeThumbnail } from './storeThumbnail';
 
@@ -60,35 +62,38 @@ async function importPages(
       rotation: 0,
       pdfPassword,
       sourceHash,
-      text,
+      text: text ?? { width: image.width, height: image.height, lines: [] },
+      isTextPending: text === null,
     });
   }
   return pages;
 }
 
-function commitPages(archive: Archive, request: ImportRequest, pages: DraftPage[]): Promise<Draft> {
-  const { targetDraftId, source, sourceUrl = null } = request;
-  return archive.database.write(async (transaction) => {
-    const targetDraft = targetDraftId ? await getDraft(transaction, targetDraftId) : null;
-    const draft: Draft = targetDraft
-      ? { ...targetDraft, pages: [...targetDraft.pages, ...pages] }
-      : {
-          id: archive.services.crypto.createUuid(),
-          createdAt: getTimestamp(archive),
-          source,
-          sourceUrl,
-          pages,
-          corrections: {},
-        };
-    if (draft.pages.length > MAX_PAGE_COUNT) throw new ImportError('tooManyPages');
-    await putDraft(transaction, draft);
-    return draft;
-  });
+async function appendPages(
+  archive: Archive,
+  transaction: Transaction,
+  { targetDraftId, source, sourceUrl }: ImportRequest,
+  pages: DraftPage[],
+): Promise<Draft> {
+  const targetDraft = targetDraftId ? await getDraft(transaction, targetDraftId) : null;
+  const draft: Draft = targetDraft
+    ? { ...targetDraft, pages: [...targetDraft.pages, ...pages] }
+    : {
+        id: archive.services.crypto.createUuid(),
+        createdAt: getTimestamp(archive),
+        source,
+        sourceUrl: sourceUrl ?? null,
+        pages,
+        corrections: {},
+      };
+  if (draft.pages.length > MAX_PAGE_COUNT) throw new ImportError('tooManyPages');
+  await putDraft(transaction, draft);
+  return draft;
 }
 
-/** Reads `files` into one stored draft and deletes the plaintext files. A failure leaves nothing behind. */
-export async function importDraft(archive: Archive, request: ImportRequest): Promise<Draft> {
-  const { attachments, services } = archive;
+/** Commits the pages of all files in one transaction and deletes the plaintext. A failure leaves nothing behind. */
+async function storePages(archive: Archive, request: ImportRequest) {
+  const { attachments, database, services } = archive;
   const writtenPaths: string[] = [];
   try {
     const pages: DraftPage[] = [];
@@ -101,11 +106,39 @@ export async function importDraft(archive: Archive, request: ImportRequest): Pro
       if (pages.length > MAX_PAGE_COUNT) throw new ImportError('tooManyPages');
     }
     throwIfCancelled(request.signal);
-    return await commitPages(archive, request, pages);
+    const hasPendingText = pages.some(({ isTextPending }) => isTextPending);
+    const commitPages = (transaction: Transaction) => appendPages(archive, transaction, request, pages);
+    // A notification would make an open Review screen run the pending OCR a second time.
+    const draft = await (hasPendingText ? database.writeSilently(commitPages) : database.write(commitPages));
+    return { draft, pages, hasPendingText };
   } catch (error) {
     await attachments.discard(writtenPaths);
     throw error;
   } finally {
     for (const { uri } of request.files) services.fileSystem.delete(uri);
   }
+}
+
+/** Discards the draft if it has no other page. */
+function removeImportedPages(archive: Archive, draft: Draft, pages: DraftPage[]): Promise<void> {
+  if (draft.pages.length === pages.length) return discardDrafts(archive, [draft.id]);
+  const filePaths = new Set(pages.map(({ filePath }) => filePath));
+  return updatePages(archive, draft.id, (draftPages) =>
+    draftPages.filter(({ filePath }) => !filePaths.has(filePath)),
+  );
+}
+
+/**
+ * Reads `files` into one stored draft and deletes the plaintext files. Photos are committed before their OCR, which
+ * Review completes after a crash. A rejected file or a cancellation leaves nothing behind.
+ */
+export async function importDraft(archive: Archive, request: ImportRequest): Promise<Draft> {
+  const { draft, pages, hasPendingText } = await storePages(archive, request);
+  if (!hasPendingText) return draft;
+  const texts = await recognizePendingPages(archive, pages, request).catch(async (error: unknown) => {
+    await removeImportedPages(archive, draft, pages);
+    throw error;
+  });
+  await updateDraft(archive, draft.id, (storedDraft) => applyRecognizedTexts(storedDraft, texts));
+  return applyRecognizedTexts(draft, texts);
 }

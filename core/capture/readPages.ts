@@ -1,4 +1,4 @@
-import { throwIfCancelled } from '@/core/errors';
+import { isStorageFullError, throwIfCancelled } from '@/core/errors';
 import { repairTextLayer } from '@/core/extraction/textLayer';
 import type { ImageFile } from '@/core/ports/imageProcessor';
 import type { PdfFile } from '@/core/ports/pdfReader';
@@ -10,7 +10,7 @@ import { inspectFile } from './inspectFile';
 
 /** About 200 dpi on A4. */
 export const OCR_RENDER_EDGE = 2400;
-const STORED_PHOTO_EDGE = 3000;
+export const STORED_PHOTO_EDGE = 3000;
 export const THUMBNAIL_EDGE = 720;
 
 export interface ReadOptions {
@@ -25,7 +25,8 @@ export interface ReadOptions {
 export interface ReadPage {
   /** Deleted when the next page is requested. */
   image: ImageFile;
-  text: PageText;
+  /** Null for a photo, which the caller passes to `recognizePage`. */
+  text: PageText | null;
   isPdf: boolean;
   pageIndex: number;
   pageCount: number;
@@ -80,8 +81,8 @@ async function* readPdfPages(
   }
 }
 
-function throwDamagedImage(cause: unknown): never {
-  throw new ImportError('damagedImage', { cause });
+function throwImageError(cause: unknown): never {
+  throw isStorageFullError(cause) ? cause : new ImportError('damagedImage', { cause });
 }
 
 async function* readImagePage(
@@ -90,22 +91,20 @@ async function* readImagePage(
   options: ReadOptions,
 ): AsyncGenerator<ReadPage> {
   const { fileSystem, imageProcessor } = services;
-  const { width, height } = await imageProcessor.getSize(uri).catch(throwDamagedImage);
+  const { width, height } = await imageProcessor.getSize(uri).catch(throwImageError);
   if (width * height > MAX_PIXEL_COUNT) throw new ImportError('tooManyPixels');
-  options.onProgress?.(0, 1);
   const image = await imageProcessor
     .createJpeg(uri, { maxEdge: STORED_PHOTO_EDGE, crop: options.crop })
-    .catch(throwDamagedImage);
+    .catch(throwImageError);
   try {
     throwIfCancelled(options.signal);
-    const text = await recognizePage(services, image);
-    yield { image, text, isPdf: false, pageIndex: 0, pageCount: 1, pdfPassword: null };
+    yield { image, text: null, isPdf: false, pageIndex: 0, pageCount: 1, pdfPassword: null };
   } finally {
     fileSystem.delete(image.uri);
   }
 }
 
-/** Yields the pages of a PDF or image with their text. One rendered page exists at a time. */
+/** Yields the pages of a PDF with their text, or a photo. One rendered page exists at a time. */
 export function readPages(services: Services, uri: string, options: ReadOptions): AsyncGenerator<ReadPage> {
   const isPdf = inspectFile(services.fileSystem, uri) === 'pdf';
   return isPdf ? readPdfPages(services, uri, options) : readImagePage(services, uri, options);

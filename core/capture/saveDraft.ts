@@ -4,7 +4,6 @@ import { insertBinder } from '@/core/binders/createBinder';
 import type { Transaction } from '@/core/database/Database';
 import { insertRow } from '@/core/database/rows';
 import { insertDocumentDeadline } from '@/core/deadlines/documentDeadlines';
-import { getDocument } from '@/core/documents/documentQueries';
 import { toSenderKey } from '@/core/extraction/senderKey';
 import { learnSenderRule } from '@/core/filing/senderRules';
 import { assertDocumentCapacity } from '@/core/license/license';
@@ -13,6 +12,7 @@ import type { Document } from '@/models/document';
 import type { Page } from '@/models/page';
 import { getThumbnailColour } from './dominantColour';
 import type { BinderChoice, Draft } from './draft';
+import { getDraft } from './draftRepository';
 import type { Proposal } from './proposal';
 
 /** A binder to create is first looked up by name, because an earlier draft may have created it. */
@@ -30,7 +30,8 @@ async function findOrInsertBinder(
 }
 
 async function insertPages(archive: Archive, transaction: Transaction, draft: Draft): Promise<void> {
-  for (const [index, { text: _text, unrotatedText: _unrotatedText, ...content }] of draft.pages.entries()) {
+  for (const [index, draftPage] of draft.pages.entries()) {
+    const { text: _text, unrotatedText: _unrotated, isTextPending: _isPending, ...content } = draftPage;
     const id = archive.services.crypto.createUuid();
     const page: Page = { ...content, id, documentId: draft.id, index, signedFromPageId: null };
     await insertRow(transaction, 'pages', page);
@@ -61,15 +62,17 @@ export function planDeadlines(archive: Archive, { values, extraction, expiryDead
 }
 
 /**
- * Turns `draft` into a document with the same id, in one transaction. Saving a draft twice saves it once.
+ * Turns the draft into a document with the same id, in one transaction. Does nothing if it was saved or discarded.
  * Throws `FreeLimitError` and keeps the draft if the archive is at the free limit.
  */
-export async function saveDraft(archive: Archive, draft: Draft, proposal: Proposal): Promise<void> {
+export async function saveDraft(archive: Archive, reviewedDraft: Draft, proposal: Proposal): Promise<void> {
   const { title, type, sender, docDate, amount, dueDate, binder: binderChoice } = proposal.values;
-  const [firstPage] = draft.pages;
+  const [firstPage] = reviewedDraft.pages;
   const colourTag = firstPage ? await getThumbnailColour(archive, firstPage.thumbnailPath) : null;
   await archive.database.write(async (transaction) => {
-    if (await getDocument(transaction, draft.id)) return;
+    // A page edit since the review may have deleted files that reviewedDraft names.
+    const draft = await getDraft(transaction, reviewedDraft.id);
+    if (!draft) return;
     await assertDocumentCapacity(transaction);
     const binder = await findOrInsertBinder(archive, transaction, binderChoice);
     const document: Document = {

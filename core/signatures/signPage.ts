@@ -7,7 +7,7 @@ import { loadPdfBuilder, loadSignatureRenderer } from '@/core/export/lazyModules
 import type { Page } from '@/models/page';
 import type { Signature } from '@/models/signature';
 import type { Placement } from '@/models/signaturePlacement';
-import { withPageImage } from './pageImage';
+import { withPageImage } from '@/core/documents/pageImage';
 
 /** Sync can move, rotate, sign or remove the page while its signed version is being made. */
 function insertSignedVersion(archive: Archive, signedPage: Page): Promise<void> {

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { readPages } from '@/core/capture/readPages';
+import { readPages, recognizePage } from '@/core/capture/readPages';
 import { extractFields } from '@/core/extraction/extractFields';
 import type { PdfReader } from '@/core/ports/pdfReader';
 import type { Services } from '@/core/ports/services';
@@ -53,7 +53,7 @@ async function loadPages(
   const requestPassword = () => Promise.reject(new Error(`${file} requires a password`));
   const pages: PageText[] = [];
   for await (const page of readPages({ ...services, pdfReader }, uri, { requestPassword }))
-    pages.push(page.text);
+    pages.push(page.text ?? (await recognizePage(services, page.image)));
   services.fileSystem.delete(uri);
   return pages;
 }

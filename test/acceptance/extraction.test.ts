@@ -1,6 +1,7 @@
 import type { Archive } from '@/core/archive/Archive';
 import { createBinder } from '@/core/binders/createBinder';
 import type { Draft } from '@/core/capture/draft';
+import { putDraft } from '@/core/capture/draftRepository';
 import { listUncertainFields } from '@/core/capture/fieldStatus';
 import { createProposal } from '@/core/capture/proposal';
 import { saveDraft } from '@/core/capture/saveDraft';
@@ -26,6 +27,7 @@ async function saveRows(archive: Archive, rows: string[], corrections: Draft['co
     pages: [],
     corrections,
   };
+  await archive.database.write((transaction) => putDraft(transaction, draft));
   await saveDraft(archive, draft, await propose(archive, rows, corrections));
 }
 
