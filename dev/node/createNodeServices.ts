@@ -21,9 +21,10 @@ function getPackageDirectory(packageName: string): string {
   return path.dirname(requireNative.resolve(`${packageName}/package.json`));
 }
 
-function createDatabase(filePath: string): SynchronousDatabase {
+/** `source` is a file path, or the bytes of a database to copy into memory. */
+export function createDatabase(source: string | Buffer): SynchronousDatabase {
   const Sqlite: typeof BetterSqlite3 = requireNative('better-sqlite3');
-  const database = new Sqlite(filePath);
+  const database = new Sqlite(source);
   // better-sqlite3 enables foreign keys by default; expo-sqlite does not.
   database.pragma('foreign_keys = OFF');
   return {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { removeFilter, type QueryContext } from '../searchQuery';
+import { MAX_QUERY_LENGTH, removeFilter, type QueryContext } from '../searchQuery';
 import { parseQuery } from './parseQuery';
 import { createSenderIndex } from './senders';
 
@@ -154,6 +154,13 @@ test.each([
   ['show me everything', []],
 ])('leaves the terms of "%s"', (text, terms) => {
   expect(parseQuery(text, context)).toMatchObject({ filters: [], terms });
+});
+
+test('ignores the text after MAX_QUERY_LENGTH', () => {
+  expect(parseQuery(`${'passport'.padEnd(MAX_QUERY_LENGTH)}receipts`, context)).toMatchObject({
+    filters: [],
+    terms: ['passport'],
+  });
 });
 
 const PHRASES = [
