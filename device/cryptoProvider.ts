@@ -20,6 +20,12 @@ export function createCryptoProvider(api: NodeCryptoApi): CryptoProvider {
       return concatBytes([cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
     },
     decrypt(ciphertextAndTag, { key, nonce, associatedData }) {
+      // Both libraries accept a shorter tag, which is easier to forge.
+      if (ciphertextAndTag.length < TAG_LENGTH) {
+        throw new RangeError(
+          `ciphertextAndTag must have at least ${TAG_LENGTH} bytes, received ${ciphertextAndTag.length}`,
+        );
+      }
       const decipher = api.createDecipheriv(CIPHER, key, nonce);
       decipher.setAAD(associatedData);
       decipher.setAuthTag(ciphertextAndTag.subarray(-TAG_LENGTH));

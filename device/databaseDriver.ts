@@ -1,12 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { DatabaseKeyError, type DatabaseDriver } from '@/core/ports/databaseDriver';
+import { DatabaseKeyError, type DatabaseDriver, type SqlValue } from '@/core/ports/databaseDriver';
 
 const DATABASE_NAME = 'duefolio.db';
 
 /** expo-sqlite's default directory on both platforms. */
 function getDatabaseDirectory(): Directory {
   return new Directory(Paths.document, 'SQLite');
+}
+
+/** expo-sqlite truncates text at the first NUL, which the text layer of a PDF can contain. */
+function replaceNulCharacters(value: SqlValue): SqlValue {
+  return typeof value === 'string' ? value.replaceAll('\0', ' ') : value;
 }
 
 export const databaseDriver: DatabaseDriver = {
@@ -28,7 +33,7 @@ export const databaseDriver: DatabaseDriver = {
     }
     return {
       execute: (script) => database.execAsync(script),
-      query: (sql, parameters = []) => database.getAllAsync(sql, parameters),
+      query: (sql, parameters = []) => database.getAllAsync(sql, parameters.map(replaceNulCharacters)),
       close: () => database.closeAsync(),
     };
   },
