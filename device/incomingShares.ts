@@ -1,4 +1,4 @@
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
@@ -8,7 +8,7 @@ import {
 import { Platform } from 'react-native';
 import type { PickedFile } from '@/core/ports/filePicker';
 import type { IncomingShares } from '@/core/ports/incomingShares';
-import { fileSystem } from './fileSystem';
+import { moveToTemporaryDirectory } from './temporaryFiles';
 
 function isFilePayload({ shareType }: SharePayload): boolean {
   return shareType !== 'url' && shareType !== 'text';
@@ -24,18 +24,10 @@ async function listSharedFiles(payloads: SharePayload[]): Promise<File[]> {
   return resolvedPayloads.flatMap(({ contentUri }) => (contentUri ? [new File(contentUri)] : []));
 }
 
-async function moveToTemporaryDirectory(files: File[]): Promise<PickedFile[]> {
-  const outputDirectory = new Directory(fileSystem.temporaryDirectory, `share-${Date.now()}`);
-  outputDirectory.create({ intermediates: true });
-  return Promise.all(
-    files.map(async (file, index) => {
-      const { name } = file;
-      const outputFile = new File(outputDirectory, String(index));
-      // A file that the sending app did not deliver stays in the list, so that the import reports it.
-      if (file.exists) await file.move(outputFile);
-      return { uri: outputFile.uri, name };
-    }),
-  );
+async function takeFile(file: File): Promise<PickedFile> {
+  // Moving a file changes its name.
+  const { name } = file;
+  return { name, uri: await moveToTemporaryDirectory(file) };
 }
 
 export function createIncomingShares(): IncomingShares {
@@ -44,7 +36,7 @@ export function createIncomingShares(): IncomingShares {
       const payloads = getSharedPayloads();
       if (payloads.length === 0) return [];
       try {
-        return await moveToTemporaryDirectory(await listSharedFiles(payloads));
+        return await Promise.all((await listSharedFiles(payloads)).map(takeFile));
       } finally {
         clearSharedPayloads();
       }

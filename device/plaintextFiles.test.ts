@@ -1,11 +1,17 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
+import NativeScanner from 'react-native-document-scanner-plugin';
+import { createBackupPicker } from './backupPicker';
+import { createDocumentScanner } from './documentScanner';
 import { fileSystem } from './fileSystem';
 import { createIncomingShares } from './incomingShares';
 
 const mockFileUris = new Set();
 
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+jest.mock('react-native-document-scanner-plugin', () => ({ scanDocument: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({
   clearSharedPayloads: jest.fn(),
   getResolvedSharedPayloadsAsync: jest.fn(),
@@ -33,13 +39,23 @@ jest.mock('expo-file-system', () => {
     delete() {
       for (const uri of this.listFileUris()) mockFileUris.delete(uri);
     }
+    open() {
+      return { close() {} };
+    }
+    async copy({ uri }) {
+      mockFileUris.add(uri);
+    }
     async move({ uri }) {
       this.delete();
       mockFileUris.add(uri);
     }
   }
-  const Paths = { document: new Entry('file:///app/Documents'), cache: new Entry('file:///app/Caches') };
-  return { Directory: Entry, File: Entry, Paths };
+  const Paths = {
+    document: new Entry('file:///app/Documents'),
+    cache: new Entry('file:///app/Caches'),
+    info: () => ({}),
+  };
+  return { Directory: Entry, File: Entry, FileMode: {}, Paths };
 });
 
 beforeEach(() => {
@@ -89,4 +105,29 @@ test.each(['ios', 'android'])('does not resolve a link shared on %s', async (pla
 
   expect(await createIncomingShares().takeFiles()).toEqual([]);
   expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
+});
+
+test('moves scanned pages out of the documents directory', async () => {
+  const scannedImages = [0, 1].map((index) => `file:///app/Documents/DOCUMENT_SCAN_${index}.jpg`);
+  for (const uri of scannedImages) mockFileUris.add(uri);
+  NativeScanner.scanDocument.mockResolvedValue({ scannedImages });
+
+  const pages = await createDocumentScanner().scanPages();
+
+  const temporaryUri = expect.stringContaining(fileSystem.temporaryDirectory);
+  expect([...mockFileUris]).toEqual([temporaryUri, temporaryUri]);
+  expect(pages.map(({ uri }) => uri)).toEqual([...mockFileUris]);
+});
+
+test.each([
+  ['ios', 'file:///app/tmp/app.duefolio-Inbox/a.duefolio', []],
+  ['android', 'content://drive/1', ['content://drive/1']],
+])("deletes only the app's copy of a backup picked on %s", async (platform, uri, expectedUris) => {
+  Platform.OS = platform;
+  mockFileUris.add(uri);
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri }] });
+
+  (await createBackupPicker().pickBackup()).close();
+
+  expect([...mockFileUris]).toEqual(expectedUris);
 });
