@@ -14,9 +14,9 @@ export interface ImageTransform {
 }
 
 export interface ImageProcessor {
-  /** Reads the dimensions without decoding the pixels. */
+  /** Reads the dimensions from the header. Success does not mean that the pixels decode. */
   getSize(uri: string): Promise<Size>;
-  /** Applies the EXIF orientation and `transform`, and writes a JPEG without metadata. */
+  /** Applies the EXIF orientation and `transform`, and writes a JPEG without metadata. Transparency becomes white. */
   createJpeg(uri: string, transform: ImageTransform): Promise<ImageFile>;
 }
 
