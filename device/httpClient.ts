@@ -14,7 +14,7 @@ export function createHttpClient(): HttpClient {
         signal,
         redirect: 'manual',
         credentials: 'omit',
-        // The platform's HTTP cache would keep the document in plaintext.
+        // Android's HTTP cache would keep the document in plaintext. modules/http-cache disables that of iOS.
         headers: { 'Cache-Control': 'no-store' },
       });
       return {
