@@ -6,6 +6,8 @@ module.exports = function withICloud(config) {
     Object.assign(entitlementsConfig.modResults, {
       'com.apple.developer.icloud-services': ['CloudKit'],
       'com.apple.developer.icloud-container-identifiers': [`iCloud.${config.ios.bundleIdentifier}`],
+      // The export of an ad hoc build fails without an environment, and accepts only this one.
+      'com.apple.developer.icloud-container-environment': 'Production',
     });
     return entitlementsConfig;
   });

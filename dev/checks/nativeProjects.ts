@@ -1,20 +1,10 @@
 import assert from 'node:assert/strict';
 import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
+import { checkAndroidPermissions } from './androidPermissions';
 import { runCommand, withTemporaryDirectory } from './commands';
 
 const PROJECT_INPUTS = ['app.json', 'package.json', 'assets', 'plugins', 'modules'];
-const EXPECTED_ANDROID_PERMISSIONS = [
-  'CAMERA',
-  'INTERNET',
-  'READ_CALENDAR',
-  'RECORD_AUDIO',
-  'SCHEDULE_EXACT_ALARM',
-  'USE_BIOMETRIC',
-  'USE_FINGERPRINT',
-  'VIBRATE',
-  'WRITE_CALENDAR',
-];
 
 export function checkAutolinking(): void {
   for (const platform of ['apple', 'android']) {
@@ -37,18 +27,13 @@ export function checkAutolinking(): void {
 
 function checkAndroidProject(readProjectFile: (filePath: string) => string): void {
   const manifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
-  const permissions = [...manifest.matchAll(/<uses-permission android:name="[\w.]+\.(\w+)"([^>]*)>/g)]
-    .filter(([, , attributes]) => !attributes?.includes('tools:node="remove"'))
-    .map(([, name = '']) => name);
-  assert.deepEqual(
-    permissions.filter((name) => !EXPECTED_ANDROID_PERMISSIONS.includes(name)),
-    [],
-    'Unexpected Android permissions',
-  );
+  checkAndroidPermissions(manifest);
   assert.match(manifest, /android\.intent\.action\.SEND_MULTIPLE/);
   assert.match(manifest, /android:mimeType="application\/pdf"/);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.match(manifest, /TransportBackendDiscovery" tools:node="remove"/);
+  // A mirrored layout would swap the left and right of a signature's position and of the crop corners.
+  assert.match(readProjectFile('android/app/src/main/res/values/strings.xml'), /supportsRTL"[^>]*>false</);
   assert.match(readProjectFile('android/gradle.properties'), /expo\.sqlite\.useSQLCipher=true/);
 }
 
@@ -70,6 +55,8 @@ function checkIosProject(readProjectFile: (filePath: string) => string): void {
   const entitlements = readProjectFile('ios/Duefolio/Duefolio.entitlements');
   assert.doesNotMatch(entitlements, /aps-environment/);
   assert.match(entitlements, /group\.app\.duefolio/);
+  assert.match(entitlements, /<string>iCloud\.app\.duefolio</);
+  assert.match(entitlements, /icloud-container-environment<\/key>\s*<string>Production</);
   assert.match(readProjectFile('ios/expo-sharing-extension/Info.plist'), /NSExtensionActivationSupportsFile/);
   assert.match(readProjectFile('ios/Podfile.properties.json'), /"expo\.sqlite\.useSQLCipher": "true"/);
 }
