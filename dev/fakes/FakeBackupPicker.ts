@@ -9,19 +9,6 @@ export class FakeBackupPicker implements BackupPicker {
   constructor(private readonly runtime: Pick<RuntimeServices, 'fileSystem'>) {}
 
   async pickBackup(): Promise<FileReader | null> {
-    if (this.fileUri === null) return null;
-    const reader = this.runtime.fileSystem.openReader(this.fileUri);
-    let isClosed = false;
-    return {
-      byteCount: reader.byteCount,
-      read(offset, length) {
-        if (isClosed) throw new Error('The picked file is closed');
-        return reader.read(offset, length);
-      },
-      close() {
-        isClosed = true;
-        reader.close();
-      },
-    };
+    return this.fileUri === null ? null : this.runtime.fileSystem.openReader(this.fileUri);
   }
 }

@@ -11,6 +11,7 @@ export class FakeHttpClient implements HttpClient {
   loadResource: (url: string) => Promise<FakeResource | null> = async () => null;
 
   async get(url: string, signal: AbortSignal): Promise<HttpResponse> {
+    if (signal.aborted) throw new Error(`Request to ${url} was aborted before it started`);
     const resource = await new Promise<FakeResource | null>((resolve, reject) => {
       signal.addEventListener('abort', () => reject(new Error(`Request to ${url} was aborted`)));
       this.loadResource(url).then(resolve, reject);

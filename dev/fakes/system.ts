@@ -123,6 +123,10 @@ export class FakeShareSheet extends FakeEventSource<SharedFile> implements Share
   }
 
   async shareFile(uri: string, mimeType: string): Promise<void> {
+    // Android's file provider serves only the app's own directories, and the data directory holds ciphertext.
+    if (!uri.startsWith(`${this.fileSystem.temporaryDirectory}/`)) {
+      throw new RangeError(`uri must be in the temporary directory, received ${uri}`);
+    }
     const name = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
     const sharedFile = { name, mimeType, bytes: readFileBytes(this.fileSystem, uri) };
     this.sharedFiles.push(sharedFile);
