@@ -82,6 +82,23 @@ test('returns to the queue after one draft is saved', async () => {
   expect(await screen.findByText('1 unsaved document')).toBeOnTheScreen();
 });
 
+test('offers the next draft when none is sure', async () => {
+  await importBatch(createTestServices(), [await createNote(), new Uint8Array(0)]);
+
+  await pressControl('Check the next one');
+
+  expect(await screen.findByRole('heading', { name: 'Review' })).toBeOnTheScreen();
+});
+
+test('Done clears the failures, so that Home does not report them again', async () => {
+  await importBatch(createTestServices(), [new Uint8Array(0), new Uint8Array(0)]);
+
+  await pressControl('Done');
+
+  await screen.findByRole('heading', { name: 'Welcome' });
+  expect(screen.queryByText(/couldn’t be added/)).not.toBeOnTheScreen();
+});
+
 test('lists the parts of a split stack', async () => {
   const services = await renderApp();
   await importFile(services, await createLetterPdf({ ...SAMPLE_BILL, pageCount: 3 }));

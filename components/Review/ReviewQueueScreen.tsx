@@ -17,8 +17,8 @@ import { formatCount } from '@/models/formatters';
 import { createBatchImportStore } from '@/store/batchImportStore';
 import { createReviewQueueStore } from '@/store/reviewQueueStore';
 import { BatchFailures, BatchProgress } from './BatchStatus';
+import { QueueFooter } from './QueueFooter';
 import { QueueRow } from './QueueRow';
-import { SaveConfidentButton } from './SaveConfidentButton';
 
 function getSubtitle(draftCount: number, failureCount: number): string | undefined {
   if (draftCount === 0) return undefined;
@@ -31,19 +31,25 @@ export function ReviewQueueScreen() {
   const navigation = useNavigation();
   const contentPadding = useContentPadding();
   const store = useQueryStore(createReviewQueueStore);
-  const { progress, failures } = useSharedStore(createBatchImportStore);
+  const { progress, failures, clearFailures } = useSharedStore(createBatchImportStore);
   const isReading = progress !== null;
   const [idsToDiscard, setIdsToDiscard] = useState<string[] | null>(null);
   const { data: items = [] } = store;
-  const confidentIds = items.filter(({ status }) => status === 'confident').map(({ summary }) => summary.id);
   const discard = useAction(async (draftIds: string[]) => {
     await store.discard(draftIds);
     setIdsToDiscard(null);
   });
 
+  const openReview = (draftId: string) => navigation.navigate('Review', { draftId });
+
+  function closeQueue() {
+    clearFailures();
+    navigation.goBack();
+  }
+
   const emptyState = (
     <EmptyState icon={CircleCheck} title="Nothing left to review">
-      <Button label="Done" onPress={navigation.goBack} />
+      <Button label="Done" onPress={closeQueue} />
     </EmptyState>
   );
   const header = (
@@ -68,7 +74,7 @@ export function ReviewQueueScreen() {
         )
       }
       footer={
-        items.length > 0 && <SaveConfidentButton draftIds={confidentIds} onSave={store.saveConfident} />
+        items.length > 0 && <QueueFooter items={items} onSave={store.saveConfident} onOpen={openReview} />
       }
     >
       <FlashList
@@ -76,10 +82,7 @@ export function ReviewQueueScreen() {
         keyExtractor={({ summary }) => summary.id}
         renderItem={({ item, index }) => (
           <ListCardItem index={index} count={items.length}>
-            <QueueRow
-              item={item}
-              onPress={() => navigation.navigate('Review', { draftId: item.summary.id })}
-            />
+            <QueueRow item={item} onPress={() => openReview(item.summary.id)} />
           </ListCardItem>
         )}
         ListHeaderComponent={header}

@@ -48,6 +48,7 @@ export function ReviewScreen({ draftId }: { draftId: string }) {
   const store = useQueryStore(createReviewStore, draftId);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { data: review } = store;
+  const binderName = review?.proposal.values.binder.name;
   const rotate = useAction(store.rotatePage, 'Couldn’t rotate this page.');
   const discard = useAction(async () => {
     await store.discard();
@@ -58,7 +59,7 @@ export function ReviewScreen({ draftId }: { draftId: string }) {
     await store.save();
     haptics.playSuccess();
     if (!isInQueue) return navigation.dispatch(StackActions.replace('Document', { documentId: draftId }));
-    showSuccessToast('Saved');
+    showSuccessToast(`Saved to ${binderName}`);
     navigation.goBack();
   }, 'Couldn’t save. Your document is still here.');
 
@@ -66,7 +67,7 @@ export function ReviewScreen({ draftId }: { draftId: string }) {
     <>
       <ReminderNote reminderTimes={review.reminderTimes} />
       <Button
-        label={`Save to ${review.proposal.values.binder.name}`}
+        label={`Save to ${binderName}`}
         isBusy={save.isBusy}
         isDisabled={rotate.isBusy}
         onPress={save.run}

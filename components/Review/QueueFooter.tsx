@@ -4,14 +4,19 @@ import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { showSuccessToast } from '@/components/ui/toasts';
 import { formatCount } from '@/models/formatters';
+import type { QueueItem } from '@/store/reviewQueueStore';
 import { useSaveAction } from './useSaveAction';
 
-interface SaveConfidentButtonProps {
-  draftIds: string[];
+interface QueueFooterProps {
+  items: QueueItem[];
+  onOpen(draftId: string): void;
   onSave(draftIds: string[], signal: AbortSignal, onSaved: () => void): Promise<void>;
 }
 
-export function SaveConfidentButton({ draftIds, onSave }: SaveConfidentButtonProps) {
+/** Saves the confident drafts. If there are none, it opens the next draft, leaving duplicates for last. */
+export function QueueFooter({ items, onOpen, onSave }: QueueFooterProps) {
+  const draftIds = items.filter(({ status }) => status === 'confident').map(({ summary }) => summary.id);
+  const nextItem = items.find(({ status }) => status !== 'duplicate') ?? items[0];
   const [run, setRun] = useState<{ draftCount: number; cancel(): void } | null>(null);
   const [savedCount, setSavedCount] = useState(0);
   const save = useSaveAction(async () => {
@@ -27,11 +32,11 @@ export function SaveConfidentButton({ draftIds, onSave }: SaveConfidentButtonPro
 
   return (
     <>
-      <Button
-        label={`Save all that are sure (${draftIds.length})`}
-        isDisabled={draftIds.length === 0}
-        onPress={save.run}
-      />
+      {draftIds.length > 0 ? (
+        <Button label={`Save all that are sure (${draftIds.length})`} onPress={save.run} />
+      ) : (
+        nextItem && <Button label="Check the next one" onPress={() => onOpen(nextItem.summary.id)} />
+      )}
       {run && (
         <BottomSheet title="Saving" isDismissible={false} onClose={run.cancel}>
           <ProgressBar
