@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { FailureScreen } from '@/components/ui/FailureScreen';
+import { ThemeProvider } from '@/context/ThemeContext';
 
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
   override state = { hasError: false };
@@ -11,11 +12,13 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
   override render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <FailureScreen
-        title="Something went wrong"
-        message="Your saved documents are not affected."
-        onRetry={() => this.setState({ hasError: false })}
-      />
+      <ThemeProvider mode="system">
+        <FailureScreen
+          title="Something went wrong"
+          message="Your saved documents are not affected."
+          onRetry={() => this.setState({ hasError: false })}
+        />
+      </ThemeProvider>
     );
   }
 }

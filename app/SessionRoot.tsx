@@ -20,10 +20,13 @@ export function SessionRoot({ canRender }: { canRender: boolean }) {
   const services = useServices();
   const [store] = useState(() => createSessionStore(services));
   const state = useStore(store);
-  const { session, open } = state;
+  const { session, open, close } = state;
   const isVisible = canRender && session.status !== 'opening';
 
-  useEffect(() => void open(), [open]);
+  useEffect(() => {
+    void open();
+    return () => void close();
+  }, [open, close]);
   useEffect(() => {
     if (isVisible) SplashScreen.hide();
   }, [isVisible]);

@@ -104,3 +104,12 @@ test('no archive opens while the erasure keeps failing', async () => {
 
   expect(store.getState().session.status).toBe('failed');
 });
+
+test('a closed session rejects further queries', async () => {
+  const store = await launchSession(createTestServices());
+  const { archive } = store.getState().session;
+
+  await store.getState().close();
+
+  await expect(countDocuments(archive.database)).rejects.toThrow();
+});

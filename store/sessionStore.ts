@@ -20,6 +20,8 @@ export interface SessionState {
   session: Session;
   /** Completes an interrupted erasure first. */
   open(): Promise<void>;
+  /** Android recreates the root while JavaScript keeps running, so the previous archive must stop writing. */
+  close(): Promise<void>;
   /** Deletes all data and opens an empty archive. */
   eraseAndReopen(): Promise<void>;
 }
@@ -64,6 +66,10 @@ export function createSessionStore(services: Services) {
           if (await isEraseInterrupted(services)) await closeAndErase(services);
           else services.fileSystem.deletePlaintextFiles();
         }, 'Nothing was changed. Please try again.'),
+      async close() {
+        const { session } = get();
+        if (session.status === 'ready') await session.archive.database.close();
+      },
       async eraseAndReopen() {
         const { session } = get();
         if (session.status === 'opening') return;
