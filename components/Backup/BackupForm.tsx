@@ -1,11 +1,13 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import type { HeaderProps } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/components/ui/useAction';
 import { useSharedStore } from '@/context/ArchiveContext';
@@ -13,6 +15,7 @@ import { MIN_PASSPHRASE_LENGTH, validatePassphrase, type PassphraseErrors } from
 import type { BackupResult } from '@/core/backup/writeBackup';
 import { formatCount } from '@/models/formatters';
 import { createBackupStore } from '@/store/backupStore';
+import { ExcludedDraftsBanner } from './ExcludedDraftsBanner';
 import { TransferSheet } from './TransferSheet';
 
 const INPUT_PROPS = {
@@ -22,13 +25,13 @@ const INPUT_PROPS = {
   autoComplete: 'new-password',
 } as const;
 
-export function BackupForm({
-  documentCount,
-  onDone,
-}: {
+interface BackupFormProps {
+  header: HeaderProps;
   documentCount: number;
   onDone(result: BackupResult): void;
-}) {
+}
+
+export function BackupForm({ header, documentCount, onDone }: BackupFormProps) {
   const { progress, createBackup, cancel } = useSharedStore(createBackupStore);
   const [passphrase, setPassphrase] = useState('');
   const [confirmation, setConfirmation] = useState('');
@@ -43,14 +46,15 @@ export function BackupForm({
   }, 'Couldn’t write the backup. Try another folder.');
 
   return (
-    <>
+    <Screen {...header} footer={<Button label="Back up" isBusy={submit.isBusy} onPress={submit.run} />}>
       <Card>
         <ListRow
           icon={HardDriveDownload}
           title={`${formatCount(documentCount, 'document')} in one encrypted file`}
-          subtitle="With binders, deadlines and signatures. It restores on iPhone and Android."
+          subtitle="With binders, deadlines and signatures, in a folder that you choose next."
         />
       </Card>
+      <ExcludedDraftsBanner />
       <Card isPadded>
         <TextField
           {...INPUT_PROPS}
@@ -71,7 +75,6 @@ export function BackupForm({
           tone="warning"
           message="Write the passphrase down. Without it, nobody can open the backup."
         />
-        <Button label="Choose a folder and back up" isBusy={submit.isBusy} onPress={submit.run} />
       </Card>
       {progress !== null && <TransferSheet title="Backing up" fraction={progress} onCancel={cancel} />}
       <DiscardGuard
@@ -79,6 +82,6 @@ export function BackupForm({
         title="Leave without a backup?"
         message="No backup has been written."
       />
-    </>
+    </Screen>
   );
 }

@@ -11,7 +11,7 @@ async function submitBackupForm(passphrase: string, confirmation = passphrase) {
   await pressControl(/^Back up to a file/);
   await typeText('Passphrase', passphrase);
   await typeText('Repeat passphrase', confirmation);
-  await pressControl('Choose a folder and back up');
+  await pressControl('Back up');
   return services;
 }
 
@@ -52,6 +52,15 @@ test.each([
     expect(directoryPicker.fileUris).toEqual([]);
   },
 );
+
+test('the form states that drafts are not backed up', async () => {
+  await renderApp(await prepareServices('unsaved-draft'));
+
+  await pressControl('Settings');
+  await pressControl(/^Back up to a file/);
+
+  expect(await screen.findByText('1 unsaved document won’t be in the backup.')).toBeOnTheScreen();
+});
 
 test('Home mentions documents that have had no copy for 30 days', async () => {
   await renderApp(await prepareServices('backup-overdue'));

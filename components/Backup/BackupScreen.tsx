@@ -35,30 +35,32 @@ function BackupSummary({ result: { documentCount, skippedTitles } }: { result: B
   );
 }
 
-export function BackupScreen() {
+function BackupEmptyState() {
   const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={HardDriveDownload}
+      title="Nothing to back up yet"
+      message="Add your first document, or restore a copy that you already have."
+    >
+      <Button label="Restore a copy" variant="secondary" onPress={() => navigation.navigate('Restore')} />
+    </EmptyState>
+  );
+}
+
+export function BackupScreen() {
   const query = useQueryStore(createBackupStatusStore);
   const [result, setResult] = useState<BackupResult | null>(null);
+  const subtitle = useLastBackupLabel(query.data?.lastBackupDate);
+  const header = { title: 'Backup', subtitle, leading: <BackButton /> };
+  const documentCount = query.data?.documentCount ?? 0;
+  if (documentCount > 0 && !result) {
+    return <BackupForm header={header} documentCount={documentCount} onDone={setResult} />;
+  }
   return (
-    <Screen title="Backup" subtitle={useLastBackupLabel(query.data?.lastBackupDate)} leading={<BackButton />}>
+    <Screen {...header}>
       <QueryContent query={query}>
-        {({ documentCount }) => {
-          if (result) return <BackupSummary result={result} />;
-          if (documentCount > 0) return <BackupForm documentCount={documentCount} onDone={setResult} />;
-          return (
-            <EmptyState
-              icon={HardDriveDownload}
-              title="Nothing to back up yet"
-              message="Add your first document, or restore a copy that you already have."
-            >
-              <Button
-                label="Restore a copy"
-                variant="secondary"
-                onPress={() => navigation.navigate('Restore')}
-              />
-            </EmptyState>
-          );
-        }}
+        {() => (result ? <BackupSummary result={result} /> : <BackupEmptyState />)}
       </QueryContent>
     </Screen>
   );

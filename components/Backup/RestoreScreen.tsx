@@ -3,7 +3,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { RestoreSources } from '@/components/Recovery/RestoreSources';
 import { RestoreSummary } from '@/components/Recovery/RestoreSummary';
 import { useRestore } from '@/components/Recovery/useRestore';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import { BackButton, Screen } from '@/components/ui/Screen';
 import { useArchive } from '@/context/ArchiveContext';
 
@@ -19,11 +20,13 @@ export function RestoreScreen() {
         />
       ) : (
         <>
-          <EmptyState
-            icon={ArchiveRestore}
-            title="Bring your documents back"
-            message="Your copy is merged with what is already on this phone, without duplicates."
-          />
+          <Card>
+            <ListRow
+              icon={ArchiveRestore}
+              title="Bring your documents back"
+              subtitle="Your copy is merged with what is already on this phone, without duplicates."
+            />
+          </Card>
           <RestoreSources state={state} />
         </>
       )}

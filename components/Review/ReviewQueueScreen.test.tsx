@@ -35,7 +35,7 @@ async function importBatch(services, files) {
 test('names a bad file and imports the rest', async () => {
   await importBatch(createTestServices(), [await createBill('B'), new Uint8Array(0), await createBill('C')]);
 
-  expect(await screen.findByText('2 unsaved documents · 1 not added')).toBeOnTheScreen();
+  expect(await screen.findByText('2 unsaved · 1 not added')).toBeOnTheScreen();
   expect(screen.getByText('file-1.pdf')).toBeOnTheScreen();
   expect(screen.getByText('This file is empty.')).toBeOnTheScreen();
 });

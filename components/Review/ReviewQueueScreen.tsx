@@ -22,8 +22,9 @@ import { QueueRow } from './QueueRow';
 
 function getSubtitle(draftCount: number, failureCount: number): string | undefined {
   if (draftCount === 0) return undefined;
-  const draftText = formatCount(draftCount, 'unsaved document');
-  return failureCount > 0 ? `${draftText} · ${failureCount} not added` : draftText;
+  return failureCount > 0
+    ? `${draftCount} unsaved · ${failureCount} not added`
+    : formatCount(draftCount, 'unsaved document');
 }
 
 /** Lists every unsaved draft, with the progress and failures of a running batch. */

@@ -66,7 +66,7 @@ function SettingsContent({ licenseStatus }: { licenseStatus: LicenseStatus }) {
           <ListRow
             icon={ArchiveRestore}
             title="Restore from a backup"
-            subtitle="Bring back a backup file"
+            subtitle={platform === 'ios' ? 'A backup file or iCloud' : 'A backup file'}
             onPress={() => navigation.navigate('Restore')}
           />
         </ListCard>

@@ -12,10 +12,10 @@ export const FLOWS: ScreenshotFlow[] = [
       await capture('hint');
       await pressControl(page, /no copy outside this phone/);
       await page.getByLabel('Passphrase', { exact: true }).fill(SAMPLE_PASSPHRASE);
-      await pressControl(page, 'Choose a folder');
+      await pressControl(page, /^Back up$/);
       await capture('mismatch');
       await page.getByLabel('Repeat passphrase').fill(SAMPLE_PASSPHRASE);
-      await pressControl(page, 'Choose a folder');
+      await pressControl(page, /^Back up$/);
       await waitForText(page, 'Backup saved');
       await capture('done');
     },
