@@ -1,4 +1,6 @@
+import { concatBytes } from '@/core/bytes';
 import { createTemporaryUri, writeFileChunks } from '@/core/files/fileChunks';
+import type { PickedDirectory } from '@/core/ports/directoryPicker';
 import type { PickedFile } from '@/core/ports/filePicker';
 import type { Services } from '@/core/ports/services';
 import type { SharedFile } from '../fakes/system';
@@ -27,3 +29,19 @@ export function downloadFile({ name, mimeType, bytes }: SharedFile): void {
   const href = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
+
+/** Downloads each file when it is closed, so that a backup can be picked again after the page reloads. */
+export const downloadDirectory: PickedDirectory = {
+  createFile(name, mimeType) {
+    const chunks: Uint8Array[] = [];
+    let downloadTimer: ReturnType<typeof setTimeout> | undefined;
+    return {
+      write: (bytes) => void chunks.push(bytes.slice()),
+      // A failed writer calls `delete` right after `close`.
+      close() {
+        downloadTimer = setTimeout(() => downloadFile({ name, mimeType, bytes: concatBytes(chunks) }));
+      },
+      delete: () => clearTimeout(downloadTimer),
+    };
+  },
+};

@@ -7,7 +7,7 @@ import { SynchronousDatabaseDriver, type SynchronousDatabase } from '../fakes/Sy
 import { CanvasImageProcessor } from '../reading/CanvasImageProcessor';
 import { PdfJsReader, type PdfJsRuntime } from '../reading/PdfJsReader';
 import { TesseractTextRecognizer } from '../reading/TesseractTextRecognizer';
-import { chooseFiles, downloadFile } from './browserFiles';
+import { chooseFiles, downloadDirectory, downloadFile } from './browserFiles';
 import { configureCaptureStandIns } from './captureStandIns';
 import { nobleCryptoProvider } from './nobleCryptoProvider';
 
@@ -58,11 +58,12 @@ export function createBrowserServices(): FakeServices {
   });
   services.filePicker.pickFiles = () => chooseFiles(services);
   services.filePicker.pickPhotos = () => chooseFiles(services, 'image/*');
-  const pickBackup = services.backupPicker.pickBackup.bind(services.backupPicker);
   services.backupPicker.pickBackup = async () => {
-    services.backupPicker.fileUri ??= (await chooseFiles(services))[0]?.uri ?? null;
-    return pickBackup();
+    // A scenario can preselect the file.
+    const fileUri = services.backupPicker.fileUri ?? (await chooseFiles(services))[0]?.uri;
+    return fileUri === undefined ? null : fileSystem.openReader(fileUri);
   };
+  services.directoryPicker.pickDirectory = async () => downloadDirectory;
   services.shareSheet.subscribe(downloadFile);
   configureCaptureStandIns(services, runtime);
   return services;

@@ -18,6 +18,18 @@ export async function waitForText(page: Page, text: string | RegExp): Promise<vo
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
+/** Presses the button that opens the file chooser, and picks `files`. */
+export async function pickFiles(page: Page, buttonName: string | RegExp, files: NamedFile[]): Promise<void> {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, buttonName)]);
+  await fileChooser.setFiles(
+    files.map(({ name, bytes }) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(bytes),
+    })),
+  );
+}
+
 /** Opens the capture sheet and picks `files` from `source`. */
 export async function importFiles(
   page: Page,
@@ -25,15 +37,5 @@ export async function importFiles(
   source: 'Files' | 'Photos' = 'Files',
 ): Promise<void> {
   await pressControl(page, 'Add a document');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(page, new RegExp(`^${source}`));
-  await (
-    await fileChooser
-  ).setFiles(
-    files.map(({ name, bytes }) => ({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(bytes),
-    })),
-  );
+  await pickFiles(page, new RegExp(`^${source}`), files);
 }

@@ -43,6 +43,9 @@ async function openPage(browser: Browser, port: number, options: PreviewOptions 
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', (error) => console.error(`Preview error in scenario ${scenario}:`, error));
+  page.on('console', (message) => {
+    if (message.type() === 'error') console.error(`Console error in scenario ${scenario}:`, message.text());
+  });
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', {
     insets: isCompact ? { top: 20 } : { top: 54, bottom: 28 },
