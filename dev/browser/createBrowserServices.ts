@@ -54,7 +54,7 @@ export function createBrowserServices(): FakeServices {
     databaseDriver: new SynchronousDatabaseDriver(createDatabase),
     imageProcessor: new CanvasImageProcessor(runtime),
     pdfReader: new PdfJsReader(runtime),
-    textRecognizer: new TesseractTextRecognizer(fileSystem, createOcrWorker),
+    textRecognizer: new TesseractTextRecognizer(fileSystem, createOcrWorker, runtime),
   });
   services.filePicker.pickFiles = () => chooseFiles(services);
   services.filePicker.pickPhotos = () => chooseFiles(services, 'image/*');
