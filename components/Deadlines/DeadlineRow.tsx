@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CheckboxMark } from '@/components/ui/CheckboxMark';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Deadline } from '@/models/deadline';
 import { useDoneToggle } from './useDoneToggle';
+
+/** If `trailing` leaves the text less room than this, it wraps below the text. */
+const MIN_TEXT_WIDTH = 124;
 
 interface DeadlineRowProps {
   deadline: Deadline;
@@ -25,6 +28,7 @@ export function DeadlineRow({
   setDone,
 }: DeadlineRowProps) {
   const { id, done } = deadline;
+  const { fontScale } = useWindowDimensions();
   const toggleDone = useDoneToggle(done, (value) => setDone(id, value));
 
   return (
@@ -39,7 +43,7 @@ export function DeadlineRow({
         <CheckboxMark isChecked={done} />
       </Touchable>
       <Touchable onPress={() => onPress()} style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText
             variant="bodyStrong"
             color={done ? 'secondaryText' : 'text'}
@@ -59,7 +63,6 @@ export function DeadlineRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   checkboxArea: { width: 50, alignItems: 'center', justifyContent: 'center' },
-  // A wide amount wraps below the text and does not truncate it.
   body: {
     flex: 1,
     minHeight: 58,
@@ -72,6 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingRight: 14,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 124 },
+  text: { flexGrow: 1, flexShrink: 1 },
   doneTitle: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BinderDot } from '@/components/ui/BinderMarks';
 import { Card } from '@/components/ui/Card';
@@ -13,9 +13,12 @@ import { SCREEN_MARGIN } from '@/styles/metrics';
 import { CountdownBadge } from './CountdownBadge';
 import { getDeadlinePrefix } from './deadlineLabels';
 
+const MAX_TITLE_WIDTH = 160;
+
 function DeadlineCard({ deadline }: { deadline: DeadlineSummary }) {
   const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const money = getMoney(deadline);
   return (
     <Touchable
@@ -27,7 +30,7 @@ function DeadlineCard({ deadline }: { deadline: DeadlineSummary }) {
           <CountdownBadge deadline={deadline} />
           <BinderDot colour={deadline.binderColour} size={10} />
         </View>
-        <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+        <AppText variant="bodyStrong" numberOfLines={2} style={{ maxWidth: MAX_TITLE_WIDTH * fontScale }}>
           {deadline.title}
         </AppText>
         <AppText variant="secondary" color="secondaryText">
@@ -79,6 +82,5 @@ const styles = StyleSheet.create({
     gap: 8,
     marginBottom: 8,
   },
-  title: { maxWidth: 132 },
   amount: { marginTop: 'auto', paddingTop: 5 },
 });

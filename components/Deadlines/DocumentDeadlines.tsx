@@ -30,7 +30,7 @@ function formatDetail(deadline: DeadlineSummary, today: CalendarDate, formatters
   const parts = [
     formatDeadlineDate(at, today, 'weekdayDayMonth', formatters),
     hasCustomTime(at) && formatters.formatDate(at, 'time'),
-    !done && !isOverdue(deadline, today) && `reminder ${notify ? 'on' : 'off'}`,
+    !done && !isOverdue(deadline, today) && `reminder\u00a0${notify ? 'on' : 'off'}`,
   ];
   return parts.filter(Boolean).join(' · ');
 }

@@ -7,7 +7,7 @@ import { useQueryStore } from '@/context/ArchiveContext';
 import { getUneditedPdf } from '@/core/documents/uneditedPdf';
 import type { PdfViewHandle } from '@/core/ports/pdfViewer';
 import { createDocumentStore, type DocumentData } from '@/store/documentStore';
-import { FIXED_COLORS } from '@/styles/colors';
+import { DARK_COLORS, FIXED_COLORS } from '@/styles/colors';
 import { SCREEN_MARGIN } from '@/styles/metrics';
 import { DocumentContent } from './DocumentContent';
 import { ImagePager } from './viewer/ImagePager';
@@ -61,7 +61,7 @@ export function PageViewerScreen({ documentId, pageIndex }: { documentId: string
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: FIXED_COLORS.black },
+  screen: { flex: 1, backgroundColor: DARK_COLORS.background },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,11 +11,11 @@ export function BinderDot({ colour, size = 8 }: { colour: string; size?: number 
   return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }} />;
 }
 
-export function BinderLabel({ colour, text }: { colour: string; text: string }) {
+export function BinderLabel({ colour, text, lineCount = 1 }: { colour: string; text: string; lineCount?: number }) {
   return (
     <View style={styles.label}>
       <BinderDot colour={colour} />
-      <AppText variant="secondary" color="secondaryText" numberOfLines={1} style={styles.text}>
+      <AppText variant="secondary" color="secondaryText" numberOfLines={lineCount} style={styles.text}>
         {text}
       </AppText>
     </View>

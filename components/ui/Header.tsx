@@ -11,9 +11,11 @@ import { FIXED_COLORS } from '@/styles/colors';
 import { HEADER_OVERLAP, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '@/styles/metrics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const OVERSCROLL_HEIGHT = 600;
-const LONG_TITLE_LENGTH = 22;
+/** A longer title takes the smaller text variant. */
+const MAX_TITLE_LENGTHS = { narrow: 15, regular: 22 };
 
 /** The binder colour of the current screen's header; undefined for the brand green. */
 export const HeaderColourContext = createContext<string | undefined>(undefined);
@@ -69,15 +71,16 @@ export interface HeaderProps {
 export function Header({ title, subtitle, leading, actions }: HeaderProps) {
   const insets = useSafeAreaInsets();
   const color = useHeaderForeground();
+  const maxTitleLength = MAX_TITLE_LENGTHS[useIsNarrowScreen() ? 'narrow' : 'regular'];
   return (
     <HeaderGradient style={[styles.header, { paddingTop: insets.top + 10 }]}>
       {color !== FIXED_COLORS.white && <DarkStatusBar />}
       {leading}
       <View style={[styles.text, !leading && styles.indented]}>
         <AppText
-          variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
+          variant={title.length > maxTitleLength ? 'section' : 'title'}
           role="heading"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.4}
           style={{ color }}
         >

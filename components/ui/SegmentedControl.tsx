@@ -39,16 +39,17 @@ export function SegmentedControl<Value>({ options, value, onChange }: SegmentedC
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  group: { flexDirection: 'row', padding: 3, borderRadius: RADII.button, backgroundColor: colors.inset },
+  // With large text, segments wrap to a second row and their labels stay whole.
+  group: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: RADII.button, backgroundColor: colors.inset },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'center',
-    columnGap: 6,
+    gap: 6,
+    paddingHorizontal: 8,
     borderRadius: RADII.button - 3,
   },
   selected: { backgroundColor: colors.card, boxShadow: `0 1px 4px ${colors.strongShadow}` },

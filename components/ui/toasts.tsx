@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { use, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { IsLockedContext } from '@/context/IsLockedContext';
@@ -47,7 +47,8 @@ function ToastCard({
   }, [isVisible, text1, isLocked]);
   if (!isVisible) return null;
   return (
-    <View style={styles.toast}>
+    // The toast covers the header's buttons, so a tap dismisses it.
+    <Pressable accessible={false} focusable={false} onPress={() => hide()} style={styles.toast}>
       {type === 'error' ? (
         <CircleAlert size={20} color={colors.danger} />
       ) : (
@@ -69,7 +70,7 @@ function ToastCard({
           </AppText>
         </Touchable>
       )}
-    </View>
+    </Pressable>
   );
 }
 

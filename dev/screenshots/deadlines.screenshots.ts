@@ -25,7 +25,6 @@ export const FLOWS: ScreenshotFlow[] = [
       await capture('list');
       await pressControl(page, /^Done: Electricity/, 'checkbox');
       await capture('done');
-      await pressControl(page, 'Undo');
       await pressControl(page, 'Year', 'radio');
       await capture('year');
     },
