@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiscardGuard, leaveScreen } from '@/components/ui/DiscardGuard';
 import { LeadDaysField } from '@/components/ui/LeadDaysField';
+import { ListRow } from '@/components/ui/ListRow';
 import { CloseButton, Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/components/ui/useAction';
@@ -86,7 +87,9 @@ export function BinderForm({ binders, binder, initialInput, onSave }: BinderForm
         <IconPicker value={input.icon} colour={input.colour} onChange={(icon) => updateInput({ icon })} />
       </Card>
       {binder && (
-        <Button label={`Delete ${noun}`} variant="danger" icon={Trash} onPress={() => setIsDeleting(true)} />
+        <Card>
+          <ListRow icon={Trash} title={`Delete ${noun}`} isDestructive onPress={() => setIsDeleting(true)} />
+        </Card>
       )}
       {binder && isDeleting && (
         <DeleteBinderSheet

@@ -44,7 +44,11 @@ function DeadlineList({ deadlines, hasDates = false, setDone }: DeadlineListProp
         key={id}
         deadline={deadline}
         detail={
-          <BinderLabel colour={binderColour} lineCount={2} text={`${words.filter(Boolean).join(' ')} · ${binderName}`} />
+          <BinderLabel
+            colour={binderColour}
+            lineCount={2}
+            text={`${words.filter(Boolean).join(' ')} · ${binderName}`}
+          />
         }
         trailing={
           amount && (

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card, ListCard } from '@/components/ui/Card';
 import { DateSheet } from '@/components/ui/DateSheet';
@@ -31,11 +31,6 @@ export function DeadlineFields({ input, errors, isDone, onChange }: DeadlineFiel
   const [sheet, setSheet] = useState<'date' | 'time' | null>(null);
   const closeSheet = () => setSheet(null);
 
-  function openSheet(name: 'date' | 'time') {
-    Keyboard.dismiss();
-    setSheet(name);
-  }
-
   function applySheetValue(changes: Partial<DeadlineInput>) {
     onChange(changes);
     closeSheet();
@@ -59,7 +54,7 @@ export function DeadlineFields({ input, errors, isDone, onChange }: DeadlineFiel
             icon={CalendarDays}
             title="Date"
             subtitle={input.date === null ? 'Not set' : formatters.formatDate(input.date, 'long')}
-            onPress={() => openSheet('date')}
+            onPress={() => setSheet('date')}
           />
           {errors.date !== undefined && (
             <AppText variant="secondary" color="danger" role="alert" style={styles.inset}>
@@ -71,7 +66,7 @@ export function DeadlineFields({ input, errors, isDone, onChange }: DeadlineFiel
           icon={Clock}
           title="Time"
           subtitle={formatTimeOfDay(input.time, formatters)}
-          onPress={() => openSheet('time')}
+          onPress={() => setSheet('time')}
         />
       </ListCard>
       <Card>

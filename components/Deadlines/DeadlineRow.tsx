@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CheckboxMark } from '@/components/ui/CheckboxMark';
 import { Touchable } from '@/components/ui/Touchable';
+import { WrappingRow } from '@/components/ui/WrappingRow';
 import type { Deadline } from '@/models/deadline';
 import { useDoneToggle } from './useDoneToggle';
-
-/** If `trailing` leaves the text less room than this, it wraps below the text. */
-const MIN_TEXT_WIDTH = 124;
 
 interface DeadlineRowProps {
   deadline: Deadline;
@@ -28,7 +26,6 @@ export function DeadlineRow({
   setDone,
 }: DeadlineRowProps) {
   const { id, done } = deadline;
-  const { fontScale } = useWindowDimensions();
   const toggleDone = useDoneToggle(done, (value) => setDone(id, value));
 
   return (
@@ -43,7 +40,7 @@ export function DeadlineRow({
         <CheckboxMark isChecked={done} />
       </Touchable>
       <Touchable onPress={() => onPress()} style={styles.body}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <WrappingRow trailing={trailing}>
           <AppText
             variant="bodyStrong"
             color={done ? 'secondaryText' : 'text'}
@@ -53,8 +50,7 @@ export function DeadlineRow({
             {title}
           </AppText>
           {detail}
-        </View>
-        {trailing}
+        </WrappingRow>
       </Touchable>
     </View>
   );
@@ -63,18 +59,6 @@ export function DeadlineRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   checkboxArea: { width: 50, alignItems: 'center', justifyContent: 'center' },
-  body: {
-    flex: 1,
-    minHeight: 58,
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    columnGap: 10,
-    rowGap: 4,
-    paddingVertical: 10,
-    paddingRight: 14,
-  },
-  text: { flexGrow: 1, flexShrink: 1 },
+  body: { flex: 1, minHeight: 58, justifyContent: 'center', paddingVertical: 10, paddingRight: 14 },
   doneTitle: { textDecorationLine: 'line-through' },
 });

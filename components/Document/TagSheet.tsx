@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { TextField } from '@/components/ui/TextField';
 import { useQueryStore } from '@/context/ArchiveContext';
@@ -45,8 +46,10 @@ export function TagSheet({ documentTags, onSubmit, onClose }: TagSheetProps) {
           <Chip key={tag} label={tag} onPress={() => onSubmit(tag)} />
         ))}
       </ChipRow>
-      <Button label="Add tag" onPress={submitText} />
-      <Button label="Cancel" variant="secondary" onPress={onClose} />
+      <ButtonRow>
+        <Button label="Cancel" variant="secondary" onPress={onClose} />
+        <Button label="Add tag" onPress={submitText} />
+      </ButtonRow>
     </BottomSheet>
   );
 }

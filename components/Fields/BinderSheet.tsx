@@ -14,6 +14,7 @@ import { createBinderOptions } from './binderOptions';
 interface BinderSheetProps {
   title?: string;
   selectedId?: string | null;
+  canCreate?: boolean;
   isSelectable?(binder: Binder): boolean;
   /** Also receives a binder that the user creates in the sheet. */
   onSelect(binder: Binder): void;
@@ -21,7 +22,7 @@ interface BinderSheetProps {
 }
 
 export function BinderSheet(props: BinderSheetProps) {
-  const { title = 'Binder', selectedId, isSelectable, onSelect, onClose } = props;
+  const { title = 'Binder', selectedId, canCreate = true, isSelectable, onSelect, onClose } = props;
   const store = useQueryStore(createBinderStore);
   const { data: binders = [], createBinder } = store;
   const [isCreating, setIsCreating] = useState(false);

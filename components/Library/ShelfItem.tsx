@@ -54,7 +54,7 @@ export function ShelfItem(props: ShelfItemProps) {
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={() => onPress()}
       onLongPress={() => onLongPress()}
-      style={styles.slot}
+      style={[styles.slot, isDragged && styles.opaque]}
     >
       <Animated.View style={liftStyle}>
         <Spine binder={binder} documentCount={documentCount} {...getSpineSize(documentCount)} />
@@ -68,6 +68,7 @@ export function ShelfItem(props: ShelfItemProps) {
 
 const styles = StyleSheet.create({
   slot: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', paddingHorizontal: 3 },
+  opaque: { opacity: 1 },
   marker: {
     position: 'absolute',
     top: -6,

@@ -11,7 +11,15 @@ export function BinderDot({ colour, size = 8 }: { colour: string; size?: number 
   return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }} />;
 }
 
-export function BinderLabel({ colour, text, lineCount = 1 }: { colour: string; text: string; lineCount?: number }) {
+export function BinderLabel({
+  colour,
+  text,
+  lineCount = 1,
+}: {
+  colour: string;
+  text: string;
+  lineCount?: number;
+}) {
   return (
     <View style={styles.label}>
       <BinderDot colour={colour} />

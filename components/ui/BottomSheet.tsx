@@ -1,5 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -84,6 +92,8 @@ function SheetLayer({ title, message, onClose, isDismissible = true, children }:
 
 /** Open while mounted. It is not a native modal, so it stays below the lock screen and the privacy overlay. */
 export function BottomSheet(props: BottomSheetProps) {
+  // KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <SheetLayer {...props} />

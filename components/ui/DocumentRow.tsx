@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type PressableProps } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 import { useFormatters } from '@/context/FormattersContext';
 import { useToday } from '@/context/TodayContext';
 import { DOCUMENT_TYPE_LABELS, type DocumentSummary } from '@/models/document';
@@ -8,9 +8,7 @@ import { AppText } from './AppText';
 import { BinderLabel } from './BinderMarks';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
-
-/** If the amount leaves the title less room than this, it wraps below the title. */
-const MIN_TITLE_WIDTH = 96;
+import { WrappingRow } from './WrappingRow';
 
 interface DocumentRowProps extends Omit<PressableProps, 'style' | 'children'> {
   document: DocumentSummary;
@@ -22,7 +20,6 @@ interface DocumentRowProps extends Omit<PressableProps, 'style' | 'children'> {
 export function DocumentRow({ document, leading, detail, ...pressableProps }: DocumentRowProps) {
   const { formatDate, formatMoney } = useFormatters();
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
   const { title, type, sender, docDate, binderColour, binderName, thumbnailPath } = document;
   const money = getMoney(document);
   const dateText =
@@ -32,12 +29,14 @@ export function DocumentRow({ document, leading, detail, ...pressableProps }: Do
       {leading}
       <Thumbnail path={thumbnailPath} width={44} height={58} />
       <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <WrappingRow
+          alignItems="flex-start"
+          trailing={money && <AppText variant="money">{formatMoney(money)}</AppText>}
+        >
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
-          {money && <AppText variant="money">{formatMoney(money)}</AppText>}
-        </View>
+        </WrappingRow>
         <View style={styles.line}>
           <AppText variant="secondary" color="secondaryText" numberOfLines={1} style={styles.sender}>
             {sender ?? DOCUMENT_TYPE_LABELS[type]}
@@ -59,8 +58,6 @@ export function DocumentRow({ document, leading, detail, ...pressableProps }: Do
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 11 },
   text: { flex: 1, gap: 1 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
-  title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   line: { flexDirection: 'row' },
   date: { flexShrink: 0 },
   sender: { flexShrink: 1 },

@@ -6,6 +6,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { AppText } from './AppText';
 import { IconBox } from './IconBox';
 import { Touchable } from './Touchable';
+import { WrappingRow } from './WrappingRow';
 
 export interface ListRowProps {
   title: string;
@@ -32,16 +33,17 @@ export function ListRow(props: ListRowProps) {
     <>
       {leading ?? (icon && <IconBox icon={icon} foreground={stateColor && colors[stateColor]} />)}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={stateColor}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="secondary" color="secondaryText">
-            {subtitle}
+        <WrappingRow trailing={trailing}>
+          <AppText variant="bodyStrong" color={stateColor}>
+            {title}
           </AppText>
-        )}
+          {subtitle !== undefined && (
+            <AppText variant="secondary" color="secondaryText">
+              {subtitle}
+            </AppText>
+          )}
+        </WrappingRow>
       </View>
-      {trailing}
       {hasChevron && <ChevronRight size={18} color={colors.secondaryText} />}
     </>
   );

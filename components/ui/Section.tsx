@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     marginTop: -2,
     paddingHorizontal: 2,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 8 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -40,7 +40,13 @@ export function SegmentedControl<Value>({ options, value, onChange }: SegmentedC
 
 const useStyles = createThemedStyles((colors) => ({
   // With large text, segments wrap to a second row and their labels stay whole.
-  group: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: RADII.button, backgroundColor: colors.inset },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: RADII.button,
+    backgroundColor: colors.inset,
+  },
   segment: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
@@ -52,5 +58,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 8,
     borderRadius: RADII.button - 3,
   },
-  selected: { backgroundColor: colors.card, boxShadow: `0 1px 4px ${colors.strongShadow}` },
+  selected: { backgroundColor: colors.selectedSegment, boxShadow: `0 1px 4px ${colors.strongShadow}` },
 }));

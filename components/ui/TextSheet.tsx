@@ -1,7 +1,8 @@
-import { useState } from 'react';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { TextField } from './TextField';
 
 interface TextSheetProps {
@@ -13,6 +14,9 @@ interface TextSheetProps {
   initialText?: string;
   submitLabel?: string;
   inputProps?: TextInputProps;
+  isBusy?: boolean;
+  /** Shown below the buttons. */
+  children?: ReactNode;
   onSubmit(text: string): void;
   onClose(): void;
 }
@@ -27,12 +31,19 @@ export function TextSheet(props: TextSheetProps) {
     initialText = '',
     submitLabel = 'Done',
     inputProps,
+    isBusy = false,
+    children,
     onSubmit,
     onClose,
   } = props;
   const [text, setText] = useState(initialText);
   return (
-    <BottomSheet title={title} message={message} onClose={onClose} isDismissible={text === initialText}>
+    <BottomSheet
+      title={title}
+      message={message}
+      onClose={onClose}
+      isDismissible={text === initialText && !isBusy}
+    >
       <TextField
         autoFocus
         {...inputProps}
@@ -43,19 +54,11 @@ export function TextSheet(props: TextSheetProps) {
         onChangeText={setText}
         onSubmitEditing={() => onSubmit(text)}
       />
-      <View style={styles.buttons}>
-        <View style={styles.button}>
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
-        </View>
-        <View style={styles.button}>
-          <Button label={submitLabel} onPress={() => onSubmit(text)} />
-        </View>
-      </View>
+      <ButtonRow>
+        <Button label="Cancel" variant="secondary" isDisabled={isBusy} onPress={onClose} />
+        <Button label={submitLabel} isBusy={isBusy} onPress={() => onSubmit(text)} />
+      </ButtonRow>
+      {children}
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 10, marginTop: 6 },
-  button: { flex: 1 },
-});

@@ -13,6 +13,8 @@ import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
+/** Clears the header's buttons. */
+const TOP_OFFSET = 64;
 
 interface ToastAction {
   label: string;
@@ -47,7 +49,6 @@ function ToastCard({
   }, [isVisible, text1, isLocked]);
   if (!isVisible) return null;
   return (
-    // The toast covers the header's buttons, so a tap dismisses it.
     <Pressable accessible={false} focusable={false} onPress={() => hide()} style={styles.toast}>
       {type === 'error' ? (
         <CircleAlert size={20} color={colors.danger} />
@@ -80,7 +81,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 6} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -94,7 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 16,
     borderRadius: RADII.button,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.card,
     boxShadow: `0 6px 20px ${colors.strongShadow}`,
   },

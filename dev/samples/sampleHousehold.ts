@@ -51,15 +51,16 @@ const RECENT_SAMPLES: Sample[] = [
   { title: 'Car insurance', sender: 'Northgate Mutual', type: 'policy', binder: 'Insurance', dateOffset: -290, amountMinor: 48750, expiryOffset: 75 },
 ];
 
-function createMonthlyBill(monthCount: number): Sample {
+function createMonthlyBill(monthCount: number, today: CalendarDate): Sample {
   const amountMinor = 5200 + ((monthCount * 1735) % 4300);
-  const title = `Electricity bill no. ${120 - monthCount}`;
+  const dateOffset = -6 - 30 * monthCount;
+  const billedDate = addCalendarDays(today, dateOffset - 20);
   return {
-    title,
+    title: `Electricity, ${createFormatters('en-GB').formatDate(billedDate, 'monthLong')}`,
     sender: 'Brightwell Energy',
     type: 'invoice',
     binder: 'Utilities',
-    dateOffset: -6 - 30 * monthCount,
+    dateOffset,
     amountMinor,
   };
 }
@@ -107,7 +108,8 @@ export function seedSampleHousehold(services: Services, documentCount = 14): Pro
     for (const input of BINDERS) binders.push(await createBinder(archive, { ...input, parentId: null }));
     const samples = Array.from(
       { length: documentCount },
-      (_, index) => RECENT_SAMPLES[index] ?? createMonthlyBill(index - RECENT_SAMPLES.length + 1),
+      (_, index) =>
+        RECENT_SAMPLES[index] ?? createMonthlyBill(index - RECENT_SAMPLES.length + 1, getToday(archive)),
     );
     for (const sample of samples.reverse()) {
       const binder = binders.find(({ name }) => name === sample.binder);

@@ -25,11 +25,32 @@ export const FLOWS: ScreenshotFlow[] = [
       await pressControl(page, 'Save');
       await capture('editor');
       await pressControl(page, 'Close');
+      await capture('discard');
       await pressControl(page, 'Discard');
       await pressControl(page, 'Document options');
       await capture('menu');
       await pressControl(page, /^Delete$/);
       await capture('delete');
+    },
+  },
+  {
+    name: 'document-fields',
+    scenario: 'household',
+    async run(page, capture) {
+      await pressControl(page, /^Dishwasher warranty/);
+      await pressControl(page, /^Amount/);
+      await capture('amount');
+      await pressControl(page, 'Cancel');
+      await pressControl(page, /^Type/);
+      await capture('type');
+      await pressControl(page, 'Warranty', 'radio');
+      await pressControl(page, 'Add a note');
+      await capture('note');
+      await pressControl(page, 'Cancel');
+      await pressControl(page, /^Move$/);
+      await pressControl(page, 'New binder');
+      await pressControl(page, 'Create');
+      await capture('new-binder');
     },
   },
   {

@@ -14,8 +14,9 @@ export const FLOWS: ScreenshotFlow[] = [
       await capture('erase');
       await pressControl(page, 'Cancel');
       await pressControl(page, /^Sender rules/);
+      await page.getByText('Oakfield Primary').scrollIntoViewIfNeeded();
       await capture('sender-rules');
-      await pressControl(page, /^Remove the rule/);
+      await pressControl(page, /^Remove the rule.*Northumberland/);
       await capture('remove-rule');
     },
   },
