@@ -62,9 +62,11 @@ export function BinderSheet(props: BinderSheetProps) {
       onClose={onClose}
     >
       <QueryContent query={store}>
-        {() => (
-          <Button label="New binder" variant="secondary" icon={Plus} onPress={() => setIsCreating(true)} />
-        )}
+        {() =>
+          canCreate && (
+            <Button label="New binder" variant="secondary" icon={Plus} onPress={() => setIsCreating(true)} />
+          )
+        }
       </QueryContent>
     </OptionSheet>
   );
