@@ -11,6 +11,16 @@ test('maps the frame into the part of a wider photo that the preview showed', ()
   expect(crop).toEqual({ x: 1000 / 3000, y: 500 / 3000, width: 1000 / 3000, height: 2000 / 3000 });
 });
 
+test('turns the frame for a landscape photo from a portrait preview', () => {
+  const crop = mapFrameToPhoto(
+    { x: 50, y: 100, width: 200, height: 400 },
+    { width: 300, height: 600 },
+    { width: 3000, height: 2000 },
+  );
+
+  expect(crop).toEqual({ x: 500 / 3000, y: 500 / 2000, width: 2000 / 3000, height: 1000 / 2000 });
+});
+
 test('moves only the dragged corner', () => {
   const crop = moveCorner({ x: 0.25, y: 0.25, width: 0.5, height: 0.5 }, 'topRight', { x: 0.125, y: -0.125 });
 

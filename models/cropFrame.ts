@@ -22,6 +22,11 @@ export function fitRectangle(content: Size, container: Size, margin = 0): Rectan
 
 /** Converts `frame`, in the preview's points, to fractions of a photo that covers the preview and shares its centre. */
 export function mapFrameToPhoto(frame: Rectangle, preview: Size, photo: Size): Rectangle {
+  // The camera orients the photo by how the phone is held, while the preview stays in portrait.
+  if (photo.width > photo.height && preview.width < preview.height) {
+    const transposedFrame = { x: frame.y, y: frame.x, width: frame.height, height: frame.width };
+    return mapFrameToPhoto(transposedFrame, { width: preview.height, height: preview.width }, photo);
+  }
   const visibleArea = fitRectangle(preview, photo);
   const scale = visibleArea.width / preview.width;
   return {
