@@ -6,14 +6,16 @@ export type FaultKind = 'failure' | 'fullDisk' | 'crash';
 
 const WRITE_STATEMENT = /^\s*(BEGIN|COMMIT|CREATE|DELETE|INSERT|UPDATE)/i;
 
-/** Intercepts every file, database and secure-storage write of `services`. */
+/** Intercepts every file, database, secure-storage and iCloud write of `services`. */
 export class FaultInjector {
   /** The writes since `start`. */
   readonly writeNames: string[] = [];
   private fault: { kind: FaultKind; writeIndex: number } | null = null;
   private rollBack = async () => undefined;
 
-  constructor({ databaseDriver, fileSystem, secureStorage }) {
+  constructor({ databaseDriver, fileSystem, secureStorage, syncKeychain, syncStore }) {
+    for (const methodName of ['put', 'delete']) this.interceptMethod(syncStore, methodName, false);
+    for (const methodName of ['set', 'delete']) this.interceptMethod(syncKeychain, methodName, false);
     this.interceptMethod(secureStorage, 'set', true);
     this.interceptMethod(secureStorage, 'delete', false);
     this.interceptMethod(databaseDriver, 'delete', false);
