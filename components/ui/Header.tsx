@@ -20,7 +20,7 @@ const MAX_TITLE_LENGTHS = { narrow: 15, regular: 22 };
 /** The binder colour of the current screen's header; undefined for the brand green. */
 export const HeaderColourContext = createContext<string | undefined>(undefined);
 
-export function useHeaderForeground(): string {
+function useHeaderForeground(): string {
   const binderColour = use(HeaderColourContext);
   return binderColour ? getBinderForeground(binderColour) : FIXED_COLORS.white;
 }
