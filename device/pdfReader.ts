@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import type { PdfReader } from '@/core/ports/pdfReader';
 import { PageReader } from '@/modules/page-reader';
+import { splitColumns } from './splitColumns';
 
 export function createPdfReader(createOutputUri: () => string): PdfReader {
   return {
@@ -16,8 +17,11 @@ export function createPdfReader(createOutputUri: () => string): PdfReader {
             ...(await PageReader.renderPdfPage(uri, password, pageIndex, maxEdge, outputUri)),
           };
         },
-        getTextLayer: async (pageIndex) =>
-          Platform.OS === 'ios' ? PageReader.getPdfTextLayer(uri, password, pageIndex) : null,
+        async getTextLayer(pageIndex) {
+          if (Platform.OS !== 'ios') return null;
+          const { lines, ...size } = await PageReader.getPdfTextLayer(uri, password, pageIndex);
+          return { ...size, lines: lines.flatMap(splitColumns) };
+        },
         // The native module opens the file for each call and holds no handle.
         close: () => Promise.resolve(),
       };
