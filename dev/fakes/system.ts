@@ -12,7 +12,7 @@ import type {
   Unsubscribe,
 } from '@/core/ports/system';
 
-export class FakeEventSource<Event> {
+class FakeEventSource<Event> {
   private readonly listeners = new Set<(event: Event) => void>();
 
   subscribe(listener: (event: Event) => void): Unsubscribe {
