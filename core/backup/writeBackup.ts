@@ -1,8 +1,9 @@
 import { getTimestamp, getToday, type Archive } from '@/core/archive/Archive';
 import { setSetting } from '@/core/database/settings';
+import { repairThumbnails } from '@/core/documents/repairThumbnails';
 import { throwIfCancelled } from '@/core/errors';
 import type { PickedDirectory } from '@/core/ports/directoryPicker';
-import type { ArchiveRecord } from '@/core/records/record';
+import type { ArchiveRecord, RecordKey } from '@/core/records/record';
 import { isFileReadable, listRecordFiles } from '@/core/records/recordFiles';
 import { listRecordKeys, readRecord } from '@/core/records/recordRepository';
 import { encodeEnvelope } from '@/core/records/recordSchema';
@@ -47,15 +48,21 @@ async function writeRecords(archive: Archive, frames: FrameWriter, { signal, onP
   }
 
   const result: BackupResult = { documentCount: 0, skippedTitles: [] };
+
+  async function backUpRecord(key: RecordKey): Promise<void> {
+    const record = await database.writeSilently((transaction) => readRecord(transaction, key));
+    if (!record?.values) return;
+    if (await writeRecordFrames(record)) result.documentCount += Number(record.table === 'documents');
+    else if (await repairThumbnails(archive, record.id)) await backUpRecord(key);
+    else result.skippedTitles.push(String(record.values.title));
+  }
+
   const keys = (await Promise.all(TABLE_ORDER.map((table) => listRecordKeys(database, table)))).flat();
   const yieldIfDue = createYielder();
   for (const [index, key] of keys.entries()) {
     await yieldIfDue();
     throwIfCancelled(signal);
-    const record = await database.writeSilently((transaction) => readRecord(transaction, key));
-    if (!record?.values) continue;
-    if (!(await writeRecordFrames(record))) result.skippedTitles.push(String(record.values.title));
-    else if (record.table === 'documents') result.documentCount++;
+    await backUpRecord(key);
     onProgress?.((index + 1) / keys.length);
   }
   return result;

@@ -1,4 +1,5 @@
 import { ZodError } from 'zod';
+import { repairThumbnails } from '@/core/documents/repairThumbnails';
 import { throwIfCancelled } from '@/core/errors';
 import { DamagedAttachmentError } from '@/core/files/AttachmentStore';
 import type { RecordFile, RecordKey } from '@/core/records/record';
@@ -77,7 +78,9 @@ export async function uploadChanges(run: SyncRun): Promise<void> {
     } catch (error) {
       // One record that cannot be read or encoded must not hold back the others.
       if (!(error instanceof DamagedAttachmentError || error instanceof ZodError)) throw error;
-      await database.query(`UPDATE documents SET syncState = 'error' WHERE id = ?`, [pending.id]);
+      // A repair is an edit, which the next run uploads.
+      if (!(await repairThumbnails(run.archive, pending.id)))
+        await database.query(`UPDATE documents SET syncState = 'error' WHERE id = ?`, [pending.id]);
     }
     await reportProgress(run, index + 1, pendingRecords.length);
   }

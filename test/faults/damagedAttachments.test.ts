@@ -1,14 +1,20 @@
+import { writeBackup } from '@/core/backup/writeBackup';
+import { setSetting } from '@/core/database/settings';
 import { deleteDocuments } from '@/core/documents/deleteDocuments';
 import { listCurrentPages } from '@/core/documents/documentQueries';
 import { ViewerSession } from '@/core/documents/ViewerSession';
 import { shareDocument } from '@/core/export/shareDocument';
 import { DamagedAttachmentError } from '@/core/files/AttachmentStore';
+import { LICENSE_SETTING } from '@/core/license/license';
+import { enableSync } from '@/core/sync/syncSetup';
+import { SAMPLE_PASSPHRASE } from '@/dev/samples/sampleBackup';
+import { createSnapshot } from '@/dev/simulation/archiveSnapshot';
 import { expectConsistentArchive } from '../archiveConsistency';
 import { listStoredFiles } from '../createTestArchive';
-import { flipLastByte } from '../syncDevices';
+import { createDevice, flipLastByte, synchronizeInOrder } from '../syncDevices';
 import { createHousehold, launchHousehold, signFirstPage } from './household';
 
-// The tests beside export, backup and sync cover their handling of a damaged attachment.
+// The tests beside export, backup and sync cover their handling of a damaged page file.
 
 let household;
 
@@ -51,4 +57,29 @@ test('a document with a damaged thumbnail can be shared', async () => {
   await shareDocument(archive, billId);
 
   expect(services.shareSheet.sharedFiles).toHaveLength(1);
+});
+
+test('a backup repairs a damaged thumbnail and includes its document', async () => {
+  const { archive } = await launchWithDamagedBill('thumbnailPath');
+  const directory = { createFile: () => ({ write() {}, close() {}, delete() {} }) };
+
+  const result = await writeBackup(archive, { directory, passphrase: SAMPLE_PASSPHRASE });
+
+  expect(result).toEqual({ documentCount: 2, skippedTitles: [] });
+  await expectConsistentArchive(archive);
+});
+
+test('sync repairs a damaged thumbnail and uploads its document in the next run', async () => {
+  const { archive, services } = await launchWithDamagedBill('thumbnailPath');
+  const { archive: remote } = await createDevice({
+    syncStore: services.syncStore,
+    syncKeychain: services.syncKeychain,
+  });
+  await setSetting(archive.database, LICENSE_SETTING, { unlocked: true, verifiedAt: null });
+  await enableSync(archive);
+  await enableSync(remote);
+
+  await synchronizeInOrder(archive, archive, remote);
+
+  expect(await createSnapshot(remote)).toEqual(await createSnapshot(archive));
 });
