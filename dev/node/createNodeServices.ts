@@ -30,14 +30,10 @@ export function createDatabase(source: string | Buffer): SynchronousDatabase {
   return {
     execute: (script) => void database.exec(script),
     query(sql, parameters) {
-      // better-sqlite3 binds every number as REAL; expo-sqlite binds integers as INTEGER.
-      const values = parameters.map((value) =>
-        Number.isSafeInteger(value) ? BigInt(value as number) : value,
-      );
       const statement = database.prepare<unknown[], object>(sql);
       // The copy moves each row into the caller's realm, for Jest's equality checks.
-      if (statement.reader) return Array.from(statement.all(...values), (row) => ({ ...row }));
-      statement.run(...values);
+      if (statement.reader) return Array.from(statement.all(...parameters), (row) => ({ ...row }));
+      statement.run(...parameters);
       return [];
     },
     close: () => void database.close(),
