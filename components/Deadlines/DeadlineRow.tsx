@@ -40,7 +40,7 @@ export function DeadlineRow({
         <CheckboxMark isChecked={done} />
       </Touchable>
       <Touchable onPress={() => onPress()} style={styles.body}>
-        <WrappingRow trailing={trailing}>
+        <WrappingRow minContentWidth={124} trailing={trailing}>
           <AppText
             variant="bodyStrong"
             color={done ? 'secondaryText' : 'text'}

@@ -1,20 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-const MIN_CONTENT_WIDTH = 104;
-
 interface WrappingRowProps {
   children: ReactNode;
   trailing: ReactNode;
+  /** At the default text size. */
+  minContentWidth?: number;
   alignItems?: ViewStyle['alignItems'];
 }
 
 /** Shows `trailing` beside `children`, or below them if a wide amount or large text leaves them too little room. */
-export function WrappingRow({ children, trailing, alignItems = 'center' }: WrappingRowProps) {
+export function WrappingRow({
+  children,
+  trailing,
+  minContentWidth = 104,
+  alignItems = 'center',
+}: WrappingRowProps) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.row, { alignItems }]}>
-      <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>{children}</View>
+      <View style={[styles.content, { flexBasis: minContentWidth * fontScale }]}>{children}</View>
       {trailing}
     </View>
   );

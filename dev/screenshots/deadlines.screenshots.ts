@@ -31,6 +31,15 @@ export const FLOWS: ScreenshotFlow[] = [
   },
   {
     name: 'deadlines',
+    scenario: 'household',
+    async run(page, capture) {
+      await openDeadlines(page);
+      await pressControl(page, /13 January, 1 deadline$/);
+      await capture('household');
+    },
+  },
+  {
+    name: 'deadlines',
     scenario: 'empty',
     async run(page, capture) {
       await openDeadlines(page);
