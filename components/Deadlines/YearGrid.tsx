@@ -89,7 +89,7 @@ export function YearGrid({ year, ...props }: Omit<MiniMonthProps, 'month'> & { y
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 4, paddingHorizontal: 4 },
   month: { width: '33.33%', gap: 5, padding: 9, borderRadius: RADII.button },
   current: { backgroundColor: colors.inset },
   header: {

@@ -1,4 +1,5 @@
 import type { CalendarDate, LocalDateTime } from '@/models/calendarDate';
+import { MONTHS_PER_YEAR } from '@/models/calendarMonth';
 import { getYear } from '@/models/calendarMonth';
 import type { DeadlineKind, DeadlineSummary } from '@/models/deadline';
 import type { Formatters } from '@/models/formatters';
@@ -38,4 +39,15 @@ export function formatDeadlineDate(
 /** `time` is `HH:mm`. */
 export function formatTimeOfDay(time: string, { formatDate }: Formatters): string {
   return formatDate(`${REFERENCE_DATE}T${time}`, 'time');
+}
+
+const MAX_COUNTDOWN_DAY_COUNT = 90;
+const AVERAGE_DAYS_PER_MONTH = 30.44;
+
+/** `dayCount` is not negative. A distant deadline is rounded to months or years. */
+export function formatCountdown(dayCount: number): string {
+  if (dayCount <= MAX_COUNTDOWN_DAY_COUNT) return ['Today', 'Tomorrow'][dayCount] ?? `In ${dayCount} days`;
+  const monthCount = Math.round(dayCount / AVERAGE_DAYS_PER_MONTH);
+  if (monthCount < 2 * MONTHS_PER_YEAR) return `In ${monthCount} months`;
+  return `In ${Math.round(monthCount / MONTHS_PER_YEAR)} years`;
 }

@@ -31,6 +31,7 @@ export function DocumentRow({ document, leading, detail, ...pressableProps }: Do
       <View style={styles.text}>
         <WrappingRow
           alignItems="flex-start"
+          minContentWidth={96}
           trailing={money && <AppText variant="money">{formatMoney(money)}</AppText>}
         >
           <AppText variant="bodyStrong" numberOfLines={2}>

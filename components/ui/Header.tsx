@@ -14,8 +14,11 @@ import { Touchable } from './Touchable';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const OVERSCROLL_HEIGHT = 600;
-/** A longer title takes the smaller text variant. */
-const MAX_TITLE_LENGTHS = { narrow: 15, regular: 22 };
+/** A title over `maxLength` takes the smaller text variant. `maxFontScale` keeps a word whole beside the actions. */
+const TITLE_LIMITS = {
+  narrow: { maxLength: 15, maxFontScale: 1.1 },
+  regular: { maxLength: 22, maxFontScale: 1.4 },
+};
 
 /** The binder colour of the current screen's header; undefined for the brand green. */
 export const HeaderColourContext = createContext<string | undefined>(undefined);
@@ -71,17 +74,17 @@ export interface HeaderProps {
 export function Header({ title, subtitle, leading, actions }: HeaderProps) {
   const insets = useSafeAreaInsets();
   const color = useHeaderForeground();
-  const maxTitleLength = MAX_TITLE_LENGTHS[useIsNarrowScreen() ? 'narrow' : 'regular'];
+  const { maxLength, maxFontScale } = TITLE_LIMITS[useIsNarrowScreen() ? 'narrow' : 'regular'];
   return (
     <HeaderGradient style={[styles.header, { paddingTop: insets.top + 10 }]}>
       {color !== FIXED_COLORS.white && <DarkStatusBar />}
       {leading}
       <View style={[styles.text, !leading && styles.indented]}>
         <AppText
-          variant={title.length > maxTitleLength ? 'section' : 'title'}
+          variant={title.length > maxLength ? 'section' : 'title'}
           role="heading"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScale}
           style={{ color }}
         >
           {title}

@@ -41,7 +41,14 @@ export function TabBar({
     return (
       <SpringButton key={key} role="tab" aria-selected={isFocused} onPress={() => navigation.navigate(name)}>
         {descriptors[key]?.options.tabBarIcon?.({ focused: isFocused, color: colors[color], size: 22 })}
-        <AppText variant="labelStrong" color={color} maxFontSizeMultiplier={1.15} style={styles.label}>
+        <AppText
+          variant="labelStrong"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.15}
+          style={styles.label}
+        >
           {name}
         </AppText>
       </SpringButton>

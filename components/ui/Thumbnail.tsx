@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: 6,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.pageBorder,
     backgroundColor: colors.inset,
   },
 }));
