@@ -41,7 +41,7 @@ export function formatTimeOfDay(time: string, { formatDate }: Formatters): strin
   return formatDate(`${REFERENCE_DATE}T${time}`, 'time');
 }
 
-const MAX_COUNTDOWN_DAY_COUNT = 90;
+const MAX_COUNTDOWN_DAY_COUNT = 365;
 const AVERAGE_DAYS_PER_MONTH = 30.44;
 
 /** `dayCount` is not negative. A distant deadline is rounded to months or years. */
