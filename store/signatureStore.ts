@@ -1,4 +1,5 @@
 import type { Archive } from '@/core/archive/Archive';
+import { listBinders, requireBinder } from '@/core/binders/binderQueries';
 import { getDocument, listCurrentPages } from '@/core/documents/documentQueries';
 import { loadPageImage, type PageImage } from '@/core/documents/pageImage';
 import { addSignature, deleteSignature, listSignatures } from '@/core/signatures/signatures';
@@ -21,6 +22,7 @@ async function loadSignData({ database }: Archive, documentId: string) {
   if (!document) return null;
   return {
     title: document.title,
+    binderColour: requireBinder(await listBinders(database), document.binderId).colour,
     pages: await listCurrentPages(database, documentId),
     signatures: await listSignatures(database),
   };

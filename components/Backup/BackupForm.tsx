@@ -51,11 +51,16 @@ export function BackupForm({ header, documentCount, onDone }: BackupFormProps) {
         <ListRow
           icon={HardDriveDownload}
           title={`${formatCount(documentCount, 'document')} in one encrypted file`}
-          subtitle="With binders, deadlines and signatures, in a folder that you choose next."
+          subtitle="With binders, deadlines and signatures"
         />
       </Card>
       <ExcludedDraftsBanner />
       <Card isPadded>
+        <Banner
+          icon={KeyRound}
+          tone="warning"
+          message="Write your passphrase down. Without it, nobody can open the backup."
+        />
         <TextField
           {...INPUT_PROPS}
           label="Passphrase"
@@ -69,11 +74,6 @@ export function BackupForm({ header, documentCount, onDone }: BackupFormProps) {
           error={visibleErrors.confirmation}
           onChangeText={setConfirmation}
           onSubmitEditing={() => submit.run()}
-        />
-        <Banner
-          icon={KeyRound}
-          tone="warning"
-          message="Write the passphrase down. Without it, nobody can open the backup."
         />
       </Card>
       {progress !== null && <TransferSheet title="Backing up" fraction={progress} onCancel={cancel} />}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { CORNERS, fitRectangle, getCornerDirection, moveCorner, type Corner } from '@/models/cropFrame';
 import type { Rectangle } from '@/models/page';
 import type { PendingPhoto } from '@/store/cameraStore';
@@ -73,14 +74,12 @@ export function CropEditor({ photo, isBusy, onRetake, onConfirm }: CropEditorPro
   useBackHandler(() => isBusy || onRetake());
 
   const footer = (
-    <>
-      <View style={styles.button}>
+    <View style={styles.footer}>
+      <ButtonRow>
         <Button label="Retake" variant="secondary" isDisabled={isBusy} onPress={onRetake} />
-      </View>
-      <View style={styles.button}>
         <Button label="Use page" isBusy={isBusy} onPress={() => onConfirm(crop)} />
-      </View>
-    </>
+      </ButtonRow>
+    </View>
   );
 
   return (
@@ -110,5 +109,5 @@ export function CropEditor({ photo, isBusy, onRetake, onConfirm }: CropEditorPro
 
 const styles = StyleSheet.create({
   handle: { position: 'absolute', width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
-  button: { flex: 1 },
+  footer: { flex: 1 },
 });

@@ -47,7 +47,7 @@ export function ExportSheets() {
       return (
         <BottomSheet
           title="Exporting"
-          message="Keep Duefolio open until it’s done."
+          message="Keep Duefolio open until it finishes."
           isDismissible={false}
           onClose={closeExport}
         >

@@ -37,9 +37,7 @@ function BinderRow({ binderId, binders, onPress }: { binderId: string; binders: 
       isFlush
       leading={binder && <BinderIcon binder={binder} />}
       title={binder?.name ?? 'Choose a binder'}
-      subtitle={
-        descendantCount > 0 ? `With ${formatCount(descendantCount, 'subfolder')}` : 'The whole binder'
-      }
+      subtitle={descendantCount > 0 ? `With ${formatCount(descendantCount, 'folder')}` : 'The whole binder'}
       onPress={onPress}
     />
   );
@@ -69,7 +67,7 @@ export function ScopeCard({ scope, binders, documentIds, onChange }: ScopeCardPr
         onChange={selectKind}
       />
       {scope.kind === 'all' && (
-        <ListRow isFlush icon={Library} title="The whole archive" subtitle="Every binder and subfolder" />
+        <ListRow isFlush icon={Library} title="The whole archive" subtitle="Every binder and folder" />
       )}
       {scope.kind === 'selection' && (
         <ListRow
@@ -88,6 +86,7 @@ export function ScopeCard({ scope, binders, documentIds, onChange }: ScopeCardPr
       {isChoosingBinder && (
         <BinderSheet
           title="Binder to export"
+          canCreate={false}
           selectedId={scope.kind === 'binder' ? scope.binderId : null}
           onSelect={({ id }) => {
             setIsChoosingBinder(false);

@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Button } from '@/components/ui/Button';
-import { TextField } from '@/components/ui/TextField';
+import { TextSheet } from '@/components/ui/TextSheet';
 import { useAction } from '@/components/ui/useAction';
 import { getUserMessage } from '@/core/errors';
 
@@ -20,29 +18,20 @@ export interface SecretSheetProps {
 }
 
 /** Asks for a passphrase or a recovery code. */
-export function SecretSheet(props: SecretSheetProps) {
-  const { title, message, label, submitLabel, inputProps, onSubmit, onClose, children } = props;
-  const [text, setText] = useState('');
+export function SecretSheet({ inputProps, onSubmit, onClose, ...sheetProps }: SecretSheetProps) {
   const [error, setError] = useState<string | null>(null);
-  const submit = useAction(async () => {
+  const submit = useAction(async (text: string) => {
     setError(null);
     await onSubmit(text).catch((cause: unknown) => setError(getUserMessage(cause)));
   });
-  const close = () => !submit.isBusy && onClose();
   return (
-    <BottomSheet title={title} message={message} onClose={close} isDismissible={text === ''}>
-      <TextField
-        autoFocus
-        autoCorrect={false}
-        {...inputProps}
-        label={label}
-        error={error}
-        onChangeText={setText}
-        onSubmitEditing={() => submit.run()}
-      />
-      <Button label={submitLabel} isBusy={submit.isBusy} onPress={submit.run} />
-      {children}
-      <Button label="Cancel" variant="secondary" isDisabled={submit.isBusy} onPress={close} />
-    </BottomSheet>
+    <TextSheet
+      {...sheetProps}
+      inputProps={{ autoCorrect: false, ...inputProps }}
+      error={error}
+      isBusy={submit.isBusy}
+      onSubmit={submit.run}
+      onClose={() => !submit.isBusy && onClose()}
+    />
   );
 }

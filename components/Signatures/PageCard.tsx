@@ -50,7 +50,11 @@ export function PageCard({ page, pages, imageQuery, banner, hint, onSelectPage, 
       {pages.length > 1 && (
         <PageSelector pages={pages} selectedIndex={pages.indexOf(page)} onSelect={onSelectPage} />
       )}
-      {banner && <View style={styles.banner}>{banner}</View>}
+      {hint !== undefined && (
+        <AppText variant="secondary" color="secondaryText" isCentered>
+          {hint}
+        </AppText>
+      )}
       {hasError ? (
         <View style={styles.error}>
           <FileX size={32} color={colors.danger} />
@@ -73,11 +77,7 @@ export function PageCard({ page, pages, imageQuery, banner, hint, onSelectPage, 
           {children(pageSize)}
         </View>
       )}
-      {hint !== undefined && (
-        <AppText variant="secondary" color="secondaryText" isCentered>
-          {hint}
-        </AppText>
-      )}
+      {banner && <View style={styles.banner}>{banner}</View>}
     </Card>
   );
 }

@@ -19,6 +19,7 @@ import { SignedPageBanner } from './SignedPageBanner';
 
 interface SignFormProps {
   title: string;
+  binderColour: string;
   page: Page;
   pages: Page[];
   signatures: Signature[];
@@ -27,7 +28,8 @@ interface SignFormProps {
   onRestore(page: Page): Promise<void>;
 }
 
-export function SignForm({ title, page, pages, signatures, onSelectPage, onSign, onRestore }: SignFormProps) {
+export function SignForm(props: SignFormProps) {
+  const { title, binderColour, page, pages, signatures, onSelectPage, onSign, onRestore } = props;
   const navigation = useNavigation();
   const { haptics } = useServices();
   const imageQuery = useQueryStore(createPageImageStore, page.id);
@@ -53,6 +55,7 @@ export function SignForm({ title, page, pages, signatures, onSelectPage, onSign,
     <Screen
       title="Sign"
       subtitle={title}
+      binderColour={binderColour}
       leading={<CloseButton />}
       footer={
         signature && (

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { DiscardGuard, leaveScreen } from '@/components/ui/DiscardGuard';
 import { CloseButton, Screen } from '@/components/ui/Screen';
@@ -44,26 +45,22 @@ export function SignaturePadScreen() {
     >
       <Card style={styles.padCard}>
         <SignaturePad strokes={strokes} onStrokeStart={startStroke} onStrokeMove={extendStroke} />
-        <View style={styles.buttons}>
-          <View style={styles.button}>
-            <Button
-              label="Undo"
-              icon={Undo}
-              variant="secondary"
-              isDisabled={history.length === 0}
-              onPress={() => setHistory(history.slice(0, -1))}
-            />
-          </View>
-          <View style={styles.button}>
-            <Button
-              label="Clear"
-              icon={Eraser}
-              variant="secondary"
-              isDisabled={isEmpty}
-              onPress={() => setHistory([...history, []])}
-            />
-          </View>
-        </View>
+        <ButtonRow>
+          <Button
+            label="Undo"
+            icon={Undo}
+            variant="secondary"
+            isDisabled={history.length === 0}
+            onPress={() => setHistory(history.slice(0, -1))}
+          />
+          <Button
+            label="Clear"
+            icon={Eraser}
+            variant="secondary"
+            isDisabled={isEmpty}
+            onPress={() => setHistory([...history, []])}
+          />
+        </ButtonRow>
       </Card>
       <Card isPadded>
         <TextField
@@ -85,6 +82,4 @@ export function SignaturePadScreen() {
 
 const styles = StyleSheet.create({
   padCard: { gap: 10, padding: 10 },
-  buttons: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { BackButton, Screen } from '@/components/ui/Screen';
 import { useAction } from '@/components/ui/useAction';
 import { useSharedStore } from '@/context/ArchiveContext';
+import { COPY_REPLACED_MESSAGE } from '@/core/sync/syncErrors';
 import type { SyncSummary } from '@/core/sync/syncState';
 import { createSyncActivityStore } from '@/store/syncStatusStore';
 import { SyncSwitch } from './SyncSwitch';
@@ -41,7 +42,11 @@ export function SyncScreen() {
                 icon={Cloud}
                 tone="neutral"
                 title="Sync is off"
-                message="New documents and changes stay on this phone."
+                message={
+                  summary.wasCopyReplaced
+                    ? COPY_REPLACED_MESSAGE
+                    : 'New documents and changes stay on this phone.'
+                }
               />
             )}
             <ListCard>

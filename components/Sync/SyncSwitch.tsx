@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Lock from 'lucide-react-native/icons/lock';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { COPY_REPLACED_MESSAGE } from '@/core/sync/syncErrors';
 import type { SyncControls } from './useSyncControls';
 
 export function SyncSwitch({ controls: { query, toggle } }: { controls: SyncControls }) {
@@ -11,9 +10,9 @@ export function SyncSwitch({ controls: { query, toggle } }: { controls: SyncCont
   const isActive = query.data?.isActive ?? false;
 
   function getSubtitle(): string {
-    if (isLocked) return 'Locked · needs the full version';
+    if (isLocked) return 'Needs the full version';
     if (toggle.isBusy) return isActive ? 'Turning off…' : 'Connecting to iCloud…';
-    if (query.data?.wasCopyReplaced) return COPY_REPLACED_MESSAGE;
+    if (query.data?.wasCopyReplaced) return 'Stopped: the iCloud copy was deleted or replaced';
     return 'Encrypted, in your own iCloud';
   }
 

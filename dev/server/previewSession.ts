@@ -19,7 +19,7 @@ export interface PreviewSession {
   close(): Promise<void>;
 }
 
-export function launchChromium(): Promise<Browser> {
+function launchChromium(): Promise<Browser> {
   const directories = String(process.env.PATH).split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
