@@ -1,7 +1,11 @@
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// The default cleanup first yields to the event loop, where timers and queries update the app outside `act`.
+afterEach(() => cleanupAsync());
 
 jest.mock(
   'react-native-safe-area-context',

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addDocument, createPickedFile } from '@/dev/samples/addDocument';
+import { addDocument } from '@/dev/samples/addDocument';
 import { createLetterPdf } from '@/dev/samples/letterPdf';
 import { SAMPLE_BILL } from '@/dev/samples/sampleBill';
 import { seedSampleHousehold } from '@/dev/samples/sampleHousehold';
 import { withArchive } from '@/dev/samples/withArchive';
 import { createTestServices } from '@/test/createTestArchive';
-import { importFile, pressControl, renderApp } from '@/test/renderApp';
+import { importFile, prepareFilePicker, pressControl, renderApp } from '@/test/renderApp';
 
 function createBill(accountNumber) {
   return createLetterPdf({ ...SAMPLE_BILL, rows: [...SAMPLE_BILL.rows, `Account ${accountNumber}`] });
@@ -23,9 +23,7 @@ async function createServicesWithBill(services = createTestServices()) {
 
 async function importBatch(services, files) {
   await renderApp(services);
-  services.filePicker.nextFiles = await Promise.all(
-    files.map((bytes, index) => createPickedFile(services, bytes, `file-${index}.pdf`)),
-  );
+  await prepareFilePicker(services, files);
   await pressControl('Add a document');
   await pressControl(/^Files/);
   await screen.findByRole('heading', { name: 'To review' });
@@ -68,7 +66,7 @@ test('opens Purchase at the free limit and keeps the remaining drafts', async ()
   await importBatch(await createServicesWithBill(services), [await createBill('B'), await createBill('C')]);
 
   await pressControl('Save all that are sure (2)');
-  await waitFor(() => expect(screen.queryByRole('heading', { name: 'To review' })).not.toBeOnTheScreen());
+  await screen.findByRole('button', { name: /^Buy for/ });
 
   expect(await screen.findByText('1 unsaved document', { includeHiddenElements: true })).toBeOnTheScreen();
 });

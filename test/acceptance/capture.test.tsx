@@ -20,7 +20,7 @@ test('acceptance 12: offline, web import is disabled with an offline note', asyn
 test('enables web import when the connection returns', async () => {
   const services = await openSourcesOffline();
 
-  act(() => services.network.setOnline(true));
+  await act(async () => services.network.setOnline(true));
 
   expect(screen.getByRole('button', { name: 'Web address' })).toBeEnabled();
 });
