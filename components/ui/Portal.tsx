@@ -1,9 +1,10 @@
-import { useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { Activity, use, useId, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { createRequiredContext } from '@/context/createRequiredContext';
 
-type PortalStore = StoreApi<{ nodes: Map<string, ReactNode> }>;
+type PortalStore = StoreApi<{ nodes: Map<string, { node: ReactNode; isVisible: boolean }> }>;
 
 const [PortalContext, usePortalStore] = createRequiredContext<PortalStore>('PortalContext');
 
@@ -11,32 +12,49 @@ const [PortalContext, usePortalStore] = createRequiredContext<PortalStore>('Port
 export function PortalHost({ children }: { children: ReactNode }) {
   const [store] = useState<PortalStore>(() => createStore(() => ({ nodes: new Map() })));
   const entries = [...useStore(store).nodes];
+  const topId = entries.filter(([, { isVisible }]) => isVisible).at(-1)?.[0];
   return (
     <PortalContext value={store}>
-      <View style={styles.content} collapsable={false} aria-hidden={entries.length > 0}>
+      <View style={styles.content} collapsable={false} aria-hidden={topId !== undefined}>
         {children}
       </View>
-      {entries.map(([id, node], index) => (
-        <View
-          key={id}
-          style={StyleSheet.absoluteFill}
-          collapsable={false}
-          aria-hidden={index < entries.length - 1}
-        >
-          {node}
-        </View>
+      {entries.map(([id, { node, isVisible }]) => (
+        <Activity key={id} mode={isVisible ? 'visible' : 'hidden'}>
+          <View style={StyleSheet.absoluteFill} collapsable={false} aria-hidden={id !== topId}>
+            {node}
+          </View>
+        </Activity>
       ))}
     </PortalContext>
   );
 }
 
-/** Renders `children` in the nearest `PortalHost`. They see the host's contexts, not the screen's. */
+/** Unlike `useIsFocused`, it also works outside a screen, where it returns true. */
+function useIsScreenFocused(): boolean {
+  const navigation = use(NavigationContext);
+  return useSyncExternalStore(
+    (onChange) => {
+      const unsubscribers = [
+        navigation?.addListener('focus', onChange),
+        navigation?.addListener('blur', onChange),
+      ];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
+    },
+    () => navigation?.isFocused() ?? true,
+  );
+}
+
+/**
+ * Renders `children` in the nearest `PortalHost`. They see the host's contexts, not the screen's. They are hidden
+ * while another screen covers theirs, as after a tap on a notification.
+ */
 export function Portal({ children }: { children: ReactNode }) {
   const store = usePortalStore();
   const id = useId();
+  const isVisible = useIsScreenFocused();
   useLayoutEffect(() => {
-    store.setState(({ nodes }) => ({ nodes: new Map(nodes).set(id, children) }));
-  }, [store, id, children]);
+    store.setState(({ nodes }) => ({ nodes: new Map(nodes).set(id, { node: children, isVisible }) }));
+  }, [store, id, children, isVisible]);
   useLayoutEffect(
     () => () =>
       store.setState(({ nodes }) => ({ nodes: new Map([...nodes].filter(([nodeId]) => nodeId !== id)) })),
