@@ -13,6 +13,7 @@ import { getSubjectLine } from './fields/subjectLine';
 import { findTopic } from './fields/topic';
 import { selectCandidate } from './selectCandidate';
 import { hasKeyword } from './text/keywords';
+import { repairOcrErrors } from './text/ocrRepair';
 import { joinLetterSpacing } from './textLayer';
 
 const MIN_TOPIC_KEYWORD_COUNT = 2;
@@ -22,15 +23,17 @@ const SETTLED_CONFIDENCE = 0.4;
 /** Reads the fields in dependency order: the type guides every scorer, and terms count from the document date. */
 export function extractFields(input: ExtractionInput): Extraction {
   const { today, knownSenders } = input;
-  const document = analyzeDocument({ ...input, pages: input.pages.map(joinLetterSpacing) });
+  const pages = input.pages.map(joinLetterSpacing).map(repairOcrErrors);
+  const document = analyzeDocument({ ...input, pages });
   const headings = findHeadings(document.segments);
   const typeField = selectCandidate(findTypeCandidates(document, headings));
   const type = typeField.value ?? 'other';
   const heading = headings.find(({ value }) => value === type);
-  const isReminder = headings.some(
-    ({ segment, weight }) => weight >= MIN_TITLE_WEIGHT && hasKeyword(segment, 'status', 'reminder'),
+  const quotesInvoice = headings.some(
+    ({ segment, weight }) =>
+      weight >= MIN_TITLE_WEIGHT && hasKeyword(segment, 'status', 'reminder', 'creditNote'),
   );
-  const docDate = selectCandidate(findDocDateCandidates(document, { type, today, isReminder }));
+  const docDate = selectCandidate(findDocDateCandidates(document, { type, today, quotesInvoice }));
   const isCreditNote = heading !== undefined && hasKeyword(heading.segment, 'status', 'creditNote');
   const amount = selectCandidate(findAmountCandidates(document, type, isCreditNote));
 

@@ -66,3 +66,37 @@ test('two equally likely totals are marked for checking and both offered', () =>
   expect(amount.confidence).toBeLessThan(0.8);
   expect(amount.alternativeCandidates).toHaveLength(1);
 });
+
+test.each([
+  ['a total that includes another charge', ['Goods  £80.00', 'Total including postage  £50.00']],
+  ['a total that counts its items', ['Gift card  £80.00', 'Total 3 items  £50.00', 'Van  £70.00']],
+  ['net plus tax under an unknown label', ['Labour  40.00', 'VAT  10.00', 'All in  50.00', 'Van  £70.00']],
+  ['a balance under an unknown label', ['Total  £90.00', 'On account  -£40.00', 'Remainder  £50.00']],
+  ['the balance after a deduction', ['Amount payable  £90.00', 'Relief  -£40.00', 'To pay  £50.00']],
+  ['the amount payable beside a larger total', ['Pay this amount  £50.00', 'Total charges  £490.00']],
+  ['the last sum without a total keyword', ['Sessions  £90.00', 'Grant  -£40.00', 'September  £50.00']],
+  ['the amount beside a deadline', ['Meter  £90.00', 'Please make sure £50.00 is with us by 1 May 2027.']],
+  [
+    'the amount in its own clause',
+    ['Van  £90.00', 'With the deposit taken off, you owe us £50.00 for this.'],
+  ],
+  ['an amount beside a price with three decimals', ['Price/gal  £3.199', 'Diesel  £50.00']],
+])('reads %s', (_description, rows) => {
+  expect(extractFromRows(['Invoice', ...rows]).amount.value?.amountMinor).toBe(5000);
+});
+
+test('keeps the long labels of consecutive rows apart', () => {
+  const rows = [
+    'Invoice',
+    'Refund of plan paid in advance  -£30.00',
+    'You are in credit by            £22.50',
+  ];
+  expect(extractFromRows(rows).amount.value?.amountMinor).toBe(-2250);
+});
+
+test.each(['Plan  £19.99/month', 'It will be £19.99 each month by Direct Debit.'])(
+  'reads "%s" as recurring',
+  (row) => {
+    expect(extractFromRows(['Mobile contract', row, 'SIM  £30.00']).amount.value?.amountMinor).toBe(1999);
+  },
+);

@@ -63,6 +63,12 @@ const MAX_CASH_ROUNDING_MINOR = 5;
 
 const getMagnitude = ({ value }: AmountMention) => Math.abs(value.amountMinor);
 
+const isBill = (type: DocumentType) => type === 'invoice' || type === 'receipt';
+
+function getLargestMagnitude(amounts: AmountMention[]): number {
+  return amounts.reduce((largest, amount) => Math.max(largest, getMagnitude(amount)), 0);
+}
+
 /** True if the amount is the sum of two earlier amounts or of the run before it, or is tender less change. */
 function isConfirmedByArithmetic(amounts: AmountMention[], index: number, magnitude: number): boolean {
   const earlier = amounts
@@ -92,6 +98,33 @@ function isRoundedLater(amounts: AmountMention[], index: number, magnitude: numb
   });
 }
 
+/** True if a later balance is the amount less the deductions between them. */
+function isReducedLater(amounts: AmountMention[], index: number, magnitude: number): boolean {
+  let remainder = magnitude;
+  return amounts.slice(index + 1, index + 1 + ARITHMETIC_WINDOW).some((other) => {
+    const isBalance = other.role === 'payable' || other.role === 'credit';
+    if (
+      isBalance &&
+      remainder !== magnitude &&
+      remainder !== 0 &&
+      Math.abs(remainder) === getMagnitude(other)
+    )
+      return true;
+    remainder -= getMagnitude(other);
+    return false;
+  });
+}
+
+/** Returns the magnitude of a bill's last sum, or else of the largest amount. */
+function guessTotal(amounts: AmountMention[], type: DocumentType): number {
+  const isCandidate = ({ role }: AmountMention) => role in SCORES_BY_TYPE[type] && role !== 'tendered';
+  const lastSum = amounts.findLast(
+    (mention, index) =>
+      isCandidate(mention) && isConfirmedByArithmetic(amounts, index, getMagnitude(mention)),
+  );
+  return isBill(type) && lastSum ? getMagnitude(lastSum) : getLargestMagnitude(amounts.filter(isCandidate));
+}
+
 function scoreContext({ label, segment, role, value }: AmountMention, type: DocumentType): number {
   const isColumnEntry =
     label.position === 'above' && (role === 'total' || /\d[.,]\d\d/.test(segment.below?.text ?? ''));
@@ -116,29 +149,32 @@ export function findAmountCandidates(
   isCreditNote: boolean,
 ): Candidate<Money>[] {
   const roleScores = SCORES_BY_TYPE[type];
-  const isBill = type === 'invoice' || type === 'receipt';
+
   const counts = new Map<number, number>();
   for (const magnitude of amounts.map(getMagnitude)) counts.set(magnitude, (counts.get(magnitude) ?? 0) + 1);
   const totals = amounts.filter(({ role, segment }) => TOTAL_ROLES.includes(role) && !segment.isProse);
-  const largestMagnitude = (
-    totals.length > 0 ? totals : amounts.filter(({ role }) => role in roleScores && role !== 'tendered')
-  )
-    .map(getMagnitude)
-    .reduce((largest, magnitude) => Math.max(largest, magnitude), 0);
+  const leadingMagnitude = totals.length > 0 ? getLargestMagnitude(totals) : guessTotal(amounts, type);
+  const largestPayableMagnitude = getLargestMagnitude(totals.filter(({ role }) => role === 'payable'));
   return amounts.flatMap((mention, index) => {
     const { role, value } = mention;
     const magnitude = getMagnitude(mention);
     const roleScore = roleScores[role];
     if (roleScore === undefined || magnitude === 0) return [];
+    const isLeading =
+      (totals.length > 0
+        ? leadingMagnitude - magnitude < MAX_CASH_ROUNDING_MINOR
+        : magnitude === leadingMagnitude) ||
+      (type === 'invoice' && role === 'payable' && magnitude === largestPayableMagnitude);
     const confidence =
       roleScore +
       scoreContext(mention, type) +
-      (largestMagnitude - magnitude < MAX_CASH_ROUNDING_MINOR ? 0.08 : 0) +
+      (isLeading ? 0.08 : 0) +
       ((counts.get(magnitude) ?? 0) > 1 ? 0.03 : 0) +
       (isConfirmedByArithmetic(amounts, index, magnitude) ? 0.08 : 0) -
-      (isRoundedLater(amounts, index, magnitude) ? 0.25 : 0);
-    // Without any total keyword, the largest amount of a bill is worth checking.
-    const isFallback = isBill && totals.length === 0 && magnitude === largestMagnitude;
+      (isRoundedLater(amounts, index, magnitude) ? 0.25 : 0) -
+      (type === 'invoice' && isReducedLater(amounts, index, magnitude) ? 0.2 : 0);
+    // Without any total keyword, a bill's likeliest total is worth checking.
+    const isFallback = isBill(type) && totals.length === 0 && isLeading;
     const amountMinor = isCreditNote || role === 'credit' ? -magnitude : value.amountMinor;
     return [
       {

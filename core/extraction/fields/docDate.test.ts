@@ -57,3 +57,17 @@ test.each([
 test('a serial number is not a date', () => {
   expect(extractFromRows(['Garantiekarte', 'Seriennummer 12-04-2021-7788']).docDate.value).toBeNull();
 });
+
+test.each([
+  ['after a place, beside another label', ['Verbale di accertamento     Roccalta, lì 08/12/2026']],
+  ['after a place in a joined row', ['Appel de fonds de la résidence des Cèdres Lyon, le 08/12/2026']],
+  ['of a credit note that quotes its invoice', ['Avoir', 'Sur facture 87 du 12/11/2026', '08/12/2026']],
+  ['at the end of a statement period', ['Statement', 'Opening/Closing Date  09/11/2026 - 08/12/2026']],
+  ['of a payslip’s payment', ['Payslip', 'Payment date  08/12/2026', 'Net pay  2,330.24']],
+  [
+    'of a reminder that lists invoices',
+    ['Mahnung', 'Kiel, 08.12.2026', 'Belegdatum    Betrag', '10.08.2026    89,90 €'],
+  ],
+])('reads the date %s', (_description, rows) => {
+  expect(extractFromRows(rows).docDate.value).toBe('2026-12-08');
+});

@@ -3,6 +3,7 @@ import type { DocumentType } from '@/models/document';
 import type { AnalyzedDocument } from '../analyzeDocument';
 import type { Candidate } from '../extraction';
 import { getRegion } from '../layout/segments';
+import { AMOUNT_CELL_PATTERN } from '../layout/sentences';
 import { getMedian } from '../layout/skew';
 import { countWords, getKeywords } from '../text/keywords';
 import { overlapsSpan } from '../text/tokens';
@@ -11,6 +12,9 @@ import { TIME_PATTERN } from '../values/dates';
 
 /** "Bath, " or "Elsterfeld, den " before a date. */
 const PLACE_PATTERN = /(^|\. )\p{Lu}[\p{L} .'’()/-]{1,40}, ?(\p{Ll}{1,3} )?$/u;
+/** The same after the text of another column, which a text layer can join with it. */
+const JOINED_PLACE_PATTERN = /\p{Lu}\p{Ll}+, (\p{Ll}{1,3} )?$/u;
+const MAX_PLACE_LENGTH = 30;
 /** Some bills are dated a few days ahead. */
 const MAX_DAYS_AHEAD = 31;
 /** A date that long before the document's other dates is a birth date or the like. */
@@ -25,6 +29,7 @@ function scoreUnlabelled({ segment, start, end }: DateMention, type: DocumentTyp
   const isAtEnd = countWords(segment, end) === 0;
   const textBefore = start === 0 ? `${segment.left?.text ?? ''} ` : segment.text.slice(0, start);
   if (isAtEnd && PLACE_PATTERN.test(textBefore)) return 0.9;
+  if (isAtEnd && JOINED_PLACE_PATTERN.test(textBefore.slice(-MAX_PLACE_LENGTH))) return 0.7;
   if (segment.isProse) return type === 'certificate' ? 0.52 : 0.4;
   if (!isAtEnd || countWords(segment, 0, start) > 0) return 0.55;
   const isTableRow = segment.right !== undefined && (segment.left ?? segment.right.right) !== undefined;
@@ -51,6 +56,9 @@ function scoreRole(mention: DateMention, type: DocumentType): number {
       return type === 'warranty' || type === 'receipt' ? 0.65 : 0.52;
     case 'paid':
       return type !== 'receipt' ? 0.3 : segment.isProse ? 0.6 : 0.78;
+    // A payslip may state only its payment date.
+    case 'due':
+      return (type === 'other' || type === 'receipt') && !segment.isProse ? 0.55 : 0;
     case 'delivery':
       return type === 'warranty' || type === 'certificate' ? 0.56 : 0.35;
     case 'start':
@@ -60,26 +68,29 @@ function scoreRole(mention: DateMention, type: DocumentType): number {
   }
 }
 
-/** A reminder quotes the date of the invoice that it is about. */
-function isQuotedInvoiceDate({ label, role }: DateMention): boolean {
-  const reminderWords = getKeywords(label.source, 'status', 'reminder');
+/** A reminder or a credit note quotes the date of the invoice that it is about. */
+function isQuotedInvoiceDate({ label, role, segment }: DateMention): boolean {
+  const isInvoiceRow = [segment.right, segment.right?.right].some((cell) =>
+    AMOUNT_CELL_PATTERN.test(cell?.text ?? ''),
+  );
+  const ownNames = getKeywords(label.source, 'status', 'reminder', 'creditNote');
   const invoiceWords = [
     ...getKeywords(label.source, 'heading', 'invoice'),
     ...getKeywords(label.source, 'cue', 'invoice'),
   ];
-  const namesInvoice = invoiceWords.some((word) => !reminderWords.some((other) => overlapsSpan(word, other)));
-  return namesInvoice && (role === 'issue' || role === 'dated');
+  const namesInvoice = invoiceWords.some((word) => !ownNames.some((other) => overlapsSpan(word, other)));
+  return (namesInvoice || isInvoiceRow) && (role === 'issue' || role === 'dated');
 }
 
 interface DocDateContext {
   type: DocumentType;
   today: CalendarDate;
-  isReminder: boolean;
+  quotesInvoice: boolean;
 }
 
 export function findDocDateCandidates(
   { dates }: AnalyzedDocument,
-  { type, today, isReminder }: DocDateContext,
+  { type, today, quotesInvoice }: DocDateContext,
 ): Candidate<CalendarDate>[] {
   const medianYear = getMedian(dates.flatMap(({ value }) => value.year ?? []));
   const latestDate = addCalendarDays(today, MAX_DAYS_AHEAD);
@@ -92,7 +103,7 @@ export function findDocDateCandidates(
       positionPenalty -
       (date > latestDate ? 0.25 : 0) -
       (value.year < medianYear - MAX_YEARS_BEFORE_MEDIAN ? 0.3 : 0) -
-      (isReminder && isQuotedInvoiceDate(mention) ? 0.35 : 0);
+      (quotesInvoice && isQuotedInvoiceDate(mention) ? 0.35 : 0);
     const candidate = { value: date, confidence, region: getRegion(mention) };
     const swappedDate =
       value.separator === '/' && resolveDate({ value, isDayFirst: !isDayFirst }, value.year);

@@ -79,3 +79,19 @@ test('a line item is not a heading', () => {
 test('a page with almost no text has no type', () => {
   expect(extractFromRows(['12 B']).type.value).toBeNull();
 });
+
+test.each([
+  ['invoice', 'Rechnung zu Angebot 311'],
+  ['contract', 'Ihr Stromvertrag mit Preisgarantie'],
+])('a heading that goes on to name another type is of the type %s', (expectedType, heading) => {
+  expect(extractFromRows([heading, 'Gesamt  90,00 €']).type.value).toBe(expectedType);
+});
+
+test('reads a heading that is worded as a sentence, above a table', () => {
+  const rows = [
+    'Hello Priya, here is your water and wastewater bill',
+    'What you owed      What is left',
+    '£190.12            £218.64',
+  ];
+  expect(extractFromRows(rows).type.value).toBe('invoice');
+});

@@ -5,6 +5,7 @@ import type { Candidate } from '../extraction';
 import { getRegion } from '../layout/segments';
 import { countWords, getKeywords, hasKeyword } from '../text/keywords';
 import { foldText } from '../text/tokens';
+import { isPaymentDate } from '../values/dateRoles';
 import { TIME_PATTERN } from '../values/dates';
 import type { Heading } from './headings';
 
@@ -18,7 +19,7 @@ const MIN_WORD_COUNT = 5;
 const MAX_TILL_ASPECT_RATIO = 0.6;
 const MIN_TILL_EVIDENCE_COUNT = 2.5;
 
-function countCues({ segments }: AnalyzedDocument, type: DocumentType): number {
+export function countCues({ segments }: AnalyzedDocument, type: DocumentType): number {
   const cues = segments.flatMap((segment) =>
     getKeywords(segment, 'cue', type).map(({ start, end }) => foldText(segment.text.slice(start, end))),
   );
@@ -57,7 +58,7 @@ function scoreStructure(document: AnalyzedDocument): Partial<Record<DocumentType
   const hasTotal = amounts.some(
     ({ role }) => role === 'payable' || role === 'grossTotal' || role === 'total',
   );
-  const hasDueDate = dates.some(({ role }) => role === 'due' || role === 'debit');
+  const hasDueDate = dates.some(isPaymentDate);
   const isDenied = segments.some((segment) => hasKeyword(segment, 'status', 'notInvoice'));
   return {
     invoice:

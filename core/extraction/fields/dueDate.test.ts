@@ -73,3 +73,27 @@ test('a due date without a year or a document date is marked for checking', () =
   expect(dueDate.value).toBe('2026-11-30');
   expect(dueDate.confidence).toBeLessThan(0.8);
 });
+
+test.each([
+  ['an unknown label', 'Cut-off  15/01/2027', '2027-01-15'],
+  ['a noun between the verb and the date', 'Please pay for the service by 15 January 2027.', '2027-01-15'],
+  [
+    'an unknown verb before a date',
+    'Ce montant sera présenté à votre banque à partir du 15/01/2027.',
+    '2027-01-15',
+  ],
+  ['an unknown verb before a term', 'Kindly forward the amount to us within 14 days.', '2027-01-01'],
+])('offers a due date with %s for checking', (_description, row, expectedDate) => {
+  const { value, confidence } = extractInvoice(row).dueDate;
+  expect(value).toBe(expectedDate);
+  expect(confidence).toBeLessThan(0.8);
+});
+
+test('reads a term that precedes its verb', () => {
+  expect(extractInvoice('You have 14 days to pay this to us.').dueDate.value).toBe('2027-01-01');
+});
+
+test('a payslip has no due date', () => {
+  const rows = ['Payslip', 'Payment date  27/11/2026', 'Gross pay  2,790.00', 'Net pay  2,330.24'];
+  expect(extractFromRows(rows).dueDate.value).toBeNull();
+});

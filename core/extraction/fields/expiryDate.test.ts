@@ -72,3 +72,19 @@ test('the renewal deadline is the last day to give notice', () => {
 test('the deadline is the expiry date once the last day to give notice has passed', () => {
   expect(getExpiryDeadlineDate('2027-03-01', { lastDay: '2026-12-01' }, '2027-01-10')).toBe('2027-03-01');
 });
+
+test.each([
+  ['a distant date with an unknown label', ['Policy schedule', 'Anniversary  23/05/2027']],
+  ['a term with an unknown label', ['Contract', 'Start date  24/05/2026', 'You stay with us for 12 months.']],
+  [
+    'a term whose start has an unknown label',
+    ['Contract', 'Switch-on  24/05/2026', 'Minimum term  12 months'],
+  ],
+  [
+    'the end of the new term',
+    ['Policy schedule', 'Renewal date  24/05/2026', 'Cover  24/05/2026 to 23/05/2027'],
+  ],
+  ['a label that also names the inspection', ['Certificate', 'Expiry of the test  23/05/2027']],
+])('finds %s', (_description, rows) => {
+  expect(extractFromRows([...rows, 'Date  02/05/2026']).expiryDate.value).toBe('2027-05-23');
+});

@@ -1,5 +1,6 @@
 import type { DocumentType } from '@/models/document';
 import type { Mention, Segment } from '../layout/segments';
+import { AMOUNT_CELL_PATTERN } from '../layout/sentences';
 import { countWords, getKeywords, hasKeyword, type Keyword } from '../text/keywords';
 import type { Span } from '../text/tokens';
 
@@ -22,12 +23,24 @@ export const MIN_TITLE_WEIGHT = 2.5;
 const MAX_HEADING_WORD_COUNT = 9;
 const MIN_LARGE_FONT_SCALE = 1.2;
 const MAX_FONT_BONUS = 2.5;
-const AMOUNT_CELL_PATTERN = /^\D{0,5}[\d.,' ]{1,12}[.,]\d\d\D{0,5}$/;
+
+/** True for "Here is your gas bill" or "Bill for the month of May", which have the words of a sentence but no punctuation. */
+function isTitlePhrase(segment: Segment, { start }: Span): boolean {
+  return (
+    segment.parts.length === 1 &&
+    !/[.,:?]$/.test(segment.text) &&
+    (start === 0 ||
+      getKeywords(segment, 'grammar', 'possessive').some(
+        ({ end }) => end < start && countWords(segment, end, start) <= 3,
+      )) &&
+    !hasKeyword(segment, 'grammar', 'condition')
+  );
+}
 
 /** True for a sentence or a line item that merely mentions a type. */
-function isMention(segment: Segment): boolean {
+function isMention(segment: Segment, keyword: Span): boolean {
   const isSentence =
-    (segment.isProse && segment.cell.fontScale < MIN_LARGE_FONT_SCALE) ||
+    (segment.isProse && segment.cell.fontScale < MIN_LARGE_FONT_SCALE && !isTitlePhrase(segment, keyword)) ||
     (countWords(segment) > 2 && /\p{L}{3}[.,]$/u.test(segment.text));
   return isSentence || AMOUNT_CELL_PATTERN.test(segment.right?.text ?? '');
 }
@@ -61,17 +74,30 @@ function getWordingWeight(segment: Segment, keyword: Keyword<'heading'>): number
 function getWeight(segment: Segment, keyword: Keyword<'heading'>): number {
   const { cell, rowIndex, rowFraction } = segment;
   const fontBonus = Math.min(MAX_FONT_BONUS, Math.max(0, (cell.fontScale - 1.1) * 4));
-  const weight = isMention(segment) ? 0.5 : getWordingWeight(segment, keyword) + fontBonus;
+  const weight = isMention(segment, keyword) ? 0.5 : getWordingWeight(segment, keyword) + fontBonus;
   const rowFactor = rowIndex < 6 || rowFraction < 0.5 ? 1 - rowFraction / 4 : 0.5;
   return weight * rowFactor * (cell.pageIndex === 0 ? 1 : 0.5);
+}
+
+/** In "Invoice for order confirmation 12", the name after a preposition is another document's. */
+function selectTypeKeyword(segment: Segment, keywords: Keyword<'heading'>[]): Keyword<'heading'> | undefined {
+  const [leading] = keywords;
+  const isAdjacent = ({ start }: Span) =>
+    !leading || leading.kind === 'certificate' || countWords(segment, leading.end, start) === 0;
+  return keywords
+    .filter(isAdjacent)
+    .sort((first, second) => TYPE_PRECEDENCE.indexOf(first.kind) - TYPE_PRECEDENCE.indexOf(second.kind))[0];
 }
 
 function findHeading(segment: Segment): Heading[] {
   if (countWords(segment) > MAX_HEADING_WORD_COUNT || hasKeyword(segment, 'status', 'notInvoice')) return [];
   const recipientLabels = getKeywords(segment, 'party', 'recipientLabel');
-  const [keyword] = getKeywords(segment, 'heading')
-    .filter(({ start }) => !recipientLabels.some((label) => label.start === start))
-    .sort((first, second) => TYPE_PRECEDENCE.indexOf(first.kind) - TYPE_PRECEDENCE.indexOf(second.kind));
+  const keyword = selectTypeKeyword(
+    segment,
+    getKeywords(segment, 'heading').filter(
+      ({ start }) => !recipientLabels.some((label) => label.start === start),
+    ),
+  );
   if (!keyword) return [];
   const { kind, start, end } = keyword;
   const isInsurance =

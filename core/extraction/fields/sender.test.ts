@@ -75,3 +75,11 @@ test.each([
 test('names in other scripts keep distinct sender keys', () => {
   expect(toSenderKey('東京電力')).not.toBe(toSenderKey('東京ガス'));
 });
+
+test('offers an organisation in the text for checking when there is no letterhead', () => {
+  const { sender } = extractFromRows([
+    'Huurovereenkomst',
+    'Woonstichting De Sleutel, gevestigd te Leiden, verhuurt de woning met ingang van deze maand.',
+  ]);
+  expect(sender).toMatchObject({ value: 'Woonstichting De Sleutel', confidence: 0.5 });
+});

@@ -1,7 +1,8 @@
 import type { AnalyzedDocument } from '../analyzeDocument';
-import type { Candidate } from '../extraction';
+import { MIN_CONFIDENCE_THRESHOLD, type Candidate } from '../extraction';
 import { getRegion, type Segment } from '../layout/segments';
 import { listNameWords, toSenderKey } from '../senderKey';
+import { isOrganisation } from './nameContext';
 import { rankNames, type ScoredName } from './senderRanking';
 
 /** The issuer is named on the first pages or the last. */
@@ -10,6 +11,7 @@ const LEADING_PAGE_COUNT = 2;
 const MIN_WORD_LENGTH = 3;
 /** A shorter key occurs inside other words by chance. */
 const MIN_SEARCH_KEY_LENGTH = 4;
+const MIN_FALLBACK_SCORE = 0.2;
 const DOMAIN_PATTERN =
   /(?:@|www\.)([a-z\d-]{3,40})\.|\b([a-z\d-]{3,40})\.(?:com|co|org|net|de|fr|es|it|nl|ch|at|be)\b/gi;
 
@@ -77,11 +79,13 @@ export function findSenderCandidates(
     ({ cell }) => cell.pageIndex < LEADING_PAGE_COUNT || cell.pageIndex === lastPageIndex,
   );
   const names = addDocumentEvidence(rankNames(segments, knownSenders), segments);
+  // Nearly every document has a sender, so the best organisation is worth checking even without a letterhead.
+  const fallback = names.find(({ mention, score }) => isOrganisation(mention) && score >= MIN_FALLBACK_SCORE);
   return names
     .filter((name) => !isFragment(name, names))
     .map((name) => ({
       value: name.mention.value,
-      confidence: getScoreWithBrand(name, names),
+      confidence: Math.max(getScoreWithBrand(name, names), name === fallback ? MIN_CONFIDENCE_THRESHOLD : 0),
       region: getRegion(name.mention),
     }));
 }

@@ -23,6 +23,8 @@ type PrecedingLabel<G extends Group> = Omit<Label<G>, 'following'>;
 
 /** A currency or a quantity between a label and its value. */
 const FILLER_CELL_PATTERN = /^(\W{0,2}[A-Z]{2,3}\W{0,3}|\d{1,5} ?\p{L}{1,5}\.?)$/u;
+/** The end of "Bath, " or "Elsterfeld, den " before a date. */
+const PLACE_SUFFIX_PATTERN = /, (\p{Ll}{1,3} )?$/u;
 const MAX_LEFT_CELL_COUNT = 6;
 /** A cell may hold a time or a currency besides its value and still take its label from a neighbour. */
 const MAX_OWN_WORD_COUNT = 2;
@@ -147,7 +149,7 @@ export function labelMentions<M extends Mention<unknown>, G extends Group>(
     const nextStart = index.get(segment)?.find((other) => other.start >= end)?.start ?? segment.text.length;
     const following = selectKeywords(segment, group, { start: end, end: nextStart });
     const inline = { ...readBackwards(segment, group, start, index), position: 'inline' as const };
-    const followsPlaceName = segment.text.slice(0, start).endsWith(', ');
+    const followsPlaceName = PLACE_SUFFIX_PATTERN.test(segment.text.slice(Math.max(0, start - 6), start));
     const isBare = !segment.isProse && !followsPlaceName && inline.wordCount <= MAX_OWN_WORD_COUNT;
 
     const outer =

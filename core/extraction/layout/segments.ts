@@ -3,7 +3,7 @@ import type { PageRegion } from '../extraction';
 import { analyzeText, countWords, getKeywords, type AnalyzedText } from '../text/keywords';
 import type { Span } from '../text/tokens';
 import { buildRows, findCellAbove, type Cell } from './rows';
-import { isWrappedLine, splitSentences } from './sentences';
+import { isWrappedLine, splitSentences, startsTableRow } from './sentences';
 
 /** A cell and the offset of its text in a longer text. */
 interface CellPart {
@@ -41,6 +41,7 @@ interface Position {
   rowIndex: number;
   paragraph: Paragraph;
   left?: Cell;
+  right?: Cell;
   above?: Cell;
 }
 
@@ -51,14 +52,23 @@ function createPositions(rows: Cell[][]): Map<Cell, Position> {
   rows.forEach((row, rowIndex) =>
     row.forEach((cell, columnIndex) => {
       const above = findCellAbove(rows, rowIndex, cell);
+      const neighbours = { left: row[columnIndex - 1], right: row[columnIndex + 1] };
       const upperParagraph = above && positions.get(above)?.paragraph;
       const isContinuation =
-        above && upperParagraph?.parts.at(-1)?.cell === above && isWrappedLine(above, cell);
+        above &&
+        upperParagraph?.parts.at(-1)?.cell === above &&
+        isWrappedLine(above, cell) &&
+        !startsTableRow(above, positions.get(above)?.right, neighbours);
       const paragraph = isContinuation ? upperParagraph : { text: '', parts: [] };
       if (isContinuation) paragraph.text += ' ';
       paragraph.parts.push({ cell, offset: paragraph.text.length });
       paragraph.text += cell.text;
-      positions.set(cell, { rowIndex, paragraph, above, left: row[columnIndex - 1] });
+      positions.set(cell, {
+        rowIndex,
+        paragraph,
+        above,
+        ...neighbours,
+      });
     }),
   );
   return positions;

@@ -10,6 +10,7 @@ const MAX_LINE_PITCH = 2.3;
 const MAX_SENTENCE_LENGTH = 500;
 const MAX_ABBREVIATION_LENGTH = 4;
 
+export const AMOUNT_CELL_PATTERN = /^\D{0,5}[\d.,' ]{1,12}[.,]\d\d\D{0,5}$/;
 const LOWER_CASE_WORD_PATTERN = /^\p{Ll}{2}/u;
 const OPEN_ENDING_PATTERN = /^(\p{Ll}[\p{L}'’]*|.*,)$/u;
 const LABEL_START_PATTERN = /^\p{Lu}\p{L}{1,24}( \p{L}{1,24})? ?:/u;
@@ -38,6 +39,19 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   if (lower.text.split(' ').length <= 2 && !/[.,;!?]$/.test(lower.text)) return false;
   if (OPEN_ENDING_PATTERN.test(lastWord)) return true;
   return words.length >= MIN_LONG_LINE_WORD_COUNT && lowerCaseWordCount >= 4;
+}
+
+/**
+ * True if the line below `upper` is a table cell instead of its continuation: `upper` reaches over that line's
+ * `left` or `right` neighbour, or each line has an amount to its right.
+ */
+export function startsTableRow(
+  upper: Cell,
+  upperRight: Cell | undefined,
+  { left, right }: { left?: Cell; right?: Cell },
+): boolean {
+  const spansColumns = (!!left && upper.left < left.right) || (!!right && right.left < upper.right);
+  return spansColumns || [upperRight, right].every((cell) => AMOUNT_CELL_PATTERN.test(cell?.text ?? ''));
 }
 
 function endsSentence(word: string): boolean {

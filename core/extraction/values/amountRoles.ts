@@ -1,7 +1,8 @@
 import { labelMentions, type Label } from '../layout/labels';
-import type { Mention, Segment } from '../layout/segments';
-import { includesKind, type Keyword, type Kind } from '../text/keywords';
+import type { Segment } from '../layout/segments';
+import { countWords, getKeywords, hasKeyword, includesKind, type Keyword, type Kind } from '../text/keywords';
 import { findAmounts, type AmountValue } from './amounts';
+import { isPaymentDate, type DateMention } from './dateRoles';
 
 export type AmountRole = Exclude<Kind<'amount'>, 'inclusive'> | 'unlabelled';
 
@@ -30,10 +31,20 @@ const ROLE_PRECEDENCE = [
 /** In characters. In a sentence, a keyword further from the value describes something else. */
 const MAX_PROSE_DISTANCE = 48;
 const MAX_TRAILING_DISTANCE = 36;
+const MAX_DEDUCTION_COUNT = 3;
+const COUNT_PATTERN = /[ (]\d\d? $/;
 
 function getKeywordRole(keywords: Keyword<'amount'>[]): AmountRole | undefined {
-  const isInclusive = includesKind(keywords, 'inclusive');
+  const inclusive = keywords.find(({ kind }) => kind === 'inclusive');
+  const isInclusive = inclusive !== undefined;
+  // In "Total including delivery", the included item does not describe the amount.
+  const isIncludedItem = ({ kind, start }: Keyword<'amount'>) =>
+    kind === 'unrelated' &&
+    isInclusive &&
+    start > inclusive.start &&
+    keywords.some((other) => other.start < inclusive.start);
   const kinds = keywords
+    .filter((keyword) => !isIncludedItem(keyword))
     .map(({ kind }) => kind)
     .filter((kind) => !isInclusive || (kind !== 'tax' && kind !== 'subtotal'));
   const role = ROLE_PRECEDENCE.find((kind) => kinds.includes(kind));
@@ -42,11 +53,36 @@ function getKeywordRole(keywords: Keyword<'amount'>[]): AmountRole | undefined {
   return role ?? 'tax';
 }
 
-function getRole({ label, segment, start, end }: Omit<AmountMention, 'role'>): AmountRole {
-  const preceding = label.preceding.filter(
-    (keyword) => !segment.isProse || start - keyword.end <= MAX_PROSE_DISTANCE,
+/** True for "£29 a month" and "29 €/mois". */
+function precedesPeriod({ label, segment, end }: Omit<AmountMention, 'role'>): boolean {
+  const [next] = label.following;
+  return (
+    (next?.kind === 'recurring' && countWords(segment, end, next.start) === 0) ||
+    getKeywords(segment, 'unit', 'week', 'month').some(
+      ({ start }) => segment.text.slice(end, start).trim() === '/',
+    )
   );
+}
+
+function getRole(mention: Omit<AmountMention, 'role'>): AmountRole {
+  const { label, segment, start, end } = mention;
+  // In "Total 3 items", the noun belongs to the count.
+  const isCounted = (keyword: Keyword<'amount'>) =>
+    keyword.kind === 'unrelated' &&
+    COUNT_PATTERN.test(label.source.text.slice(Math.max(0, keyword.start - 4), keyword.start));
+  const preceding = label.preceding.filter(
+    (keyword) => !isCounted(keyword) && (!segment.isProse || start - keyword.end <= MAX_PROSE_DISTANCE),
+  );
+  // In "After your deposit, you owe £20", the amount's own clause decides.
+  const clauseStart = segment.isProse ? segment.text.lastIndexOf(', ', start) : -1;
+  if (
+    clauseStart > 0 &&
+    getKeywordRole(preceding.filter((keyword) => keyword.start > clauseStart)) === 'payable'
+  )
+    return 'payable';
   const role = getKeywordRole(preceding);
+  if ((role === undefined || role === 'generic' || role === 'price') && precedesPeriod(mention))
+    return 'recurring';
   if (role !== undefined && role !== 'generic') return role;
   const trailingRole = getKeywordRole(
     label.following.filter((keyword) => keyword.start - end <= MAX_TRAILING_DISTANCE),
@@ -56,12 +92,62 @@ function getRole({ label, segment, start, end }: Omit<AmountMention, 'role'>): A
   return isTrailingLabel ? trailingRole : (role ?? 'unlabelled');
 }
 
-/** Returns every amount of the document with the role that its label gives it. */
+/** True if the amount follows a tax and equals that tax plus the amount before it. */
+function isNetPlusTax(amounts: AmountMention[], index: number): boolean {
+  const [net, tax, gross] = [amounts[index - 2], amounts[index - 1], amounts[index]];
+  return (
+    !!net &&
+    !!gross &&
+    tax?.role === 'tax' &&
+    tax.value.amountMinor > 0 &&
+    tax.segment.rowIndex !== gross.segment.rowIndex &&
+    net.value.amountMinor + tax.value.amountMinor === gross.value.amountMinor
+  );
+}
+
+/** True if the amount is an earlier total less the deductions between them. */
+function isRemainingBalance(amounts: AmountMention[], index: number): boolean {
+  let sum = amounts[index]?.value.amountMinor ?? 0;
+  const earlier = amounts.slice(Math.max(0, index - MAX_DEDUCTION_COUNT - 1), index).reverse();
+  for (const [deductionCount, { role, value }] of earlier.entries()) {
+    if (role === 'total' || role === 'grossTotal') return deductionCount > 0 && value.amountMinor === sum;
+    if (role !== 'unrelated' && value.amountMinor >= 0) return false;
+    sum += Math.abs(value.amountMinor);
+  }
+  return false;
+}
+
+/** True if the amount is the only one in a sentence that sets a payment date without a condition. */
+function isInPaymentSentence(
+  amounts: AmountMention[],
+  index: number,
+  paymentSegments: Set<Segment>,
+): boolean {
+  const segment = amounts[index]?.segment;
+  return (
+    !!segment &&
+    segment.isProse &&
+    paymentSegments.has(segment) &&
+    amounts[index - 1]?.segment !== segment &&
+    amounts[index + 1]?.segment !== segment &&
+    !hasKeyword(segment, 'grammar', 'condition') &&
+    !hasKeyword(segment, 'date', 'instalment', 'discount', 'next')
+  );
+}
+
+/** Returns every amount of the document with the role that its label or, failing that, its context gives it. */
 export function findAmountMentions(
   segments: Segment[],
-  dates: Mention<unknown>[],
+  dates: DateMention[],
   defaultCurrency: string,
 ): AmountMention[] {
   const mentions = labelMentions(findAmounts(segments, dates, defaultCurrency), 'amount');
-  return mentions.map((mention) => ({ ...mention, role: getRole(mention) }));
+  const amounts = mentions.map((mention) => ({ ...mention, role: getRole(mention) }));
+  const paymentSegments = new Set(dates.filter(isPaymentDate).map(({ segment }) => segment));
+  return amounts.map((amount, index) => {
+    if (amount.role !== 'unlabelled' && amount.role !== 'generic') return amount;
+    if (isRemainingBalance(amounts, index)) return { ...amount, role: 'payable' };
+    if (isNetPlusTax(amounts, index)) return { ...amount, role: 'grossTotal' };
+    return isInPaymentSentence(amounts, index, paymentSegments) ? { ...amount, role: 'total' } : amount;
+  });
 }

@@ -9,12 +9,14 @@ export interface AmountValue extends Mention<Money> {
 
 /** Whole units, plain or grouped (also in lakhs), then two decimals or the dash of "120.–". */
 const NUMBER_PATTERN =
-  /(?<![\d.,/]|\d['’:])(\d{1,2}(?:,\d\d){1,3},\d{3}|\d{1,3}(?:[.,'’]\d{3}){1,3}|\d{1,3}(?: \d{3}){1,3}|\d{1,10})(?:(?:[.,]|, (?=\d\d ?€)|€)(\d\d)|([.,][-–—]{1,2}))?(?![\d/]|[.,:]\d)/g;
+  /(?<![\d.,/]|\d['’:])(\d{1,2}(?:,\d\d){1,3},\d{3}|\d{1,3}(?:[.,'’]\d{3}){1,3}|\d{1,3}(?: \d{3}){1,3}|\d{1,10})(?:(?:[.,]|, (?=\d\d ?€)|€)(\d\d)|([.,][-–—]{1,2}))?(?!\d|\/(?![a-zA-Z])|[.,:]\d)/g;
 const PREFIX_PATTERN = new RegExp(`([-−(])?(?:${MARKER_SOURCE}[ :]?)?([-−–])?$`);
 const SUFFIX_PATTERN = new RegExp(`^(-(?!\\w))?(?: ?${MARKER_SOURCE}(?! ?\\d))?( ?CR\\b)?`);
 const STANDALONE_MARKER_PATTERN = new RegExp(`^${MARKER_SOURCE}$`);
 const QUANTITY_UNIT_PATTERN =
   /^ ?(%|(kwh|kg|km|m[²³23]|l|ml|lb|gb|mb|ct|p|h|hrs|std|uhr|am|pm|x)(?![\p{L}\d]))/iu;
+/** "$3.199" and "1,799 €/l" have three decimals, not a thousands separator. */
+const UNIT_PRICE_PATTERN = /^([$£] ?\d\.\d{3}(?![.,]?\d)|\d,\d{3} ?(€|EUR) ?\/)/;
 const AFFIX_LENGTH = 8;
 
 function findSegmentAmounts(segment: Segment, resolveCurrency: (marker?: string) => string): AmountValue[] {
@@ -30,6 +32,7 @@ function findSegmentAmounts(segment: Segment, resolveCurrency: (marker?: string)
       const marker =
         leadingMarker ?? trailingMarker ?? leftMarker ?? (number.includes('€') ? '€' : undefined);
       if (marker === undefined && (!(cents ?? dash) || QUANTITY_UNIT_PATTERN.test(textAfter))) return [];
+      if (UNIT_PRICE_PATTERN.test(prefix + number + textAfter)) return [];
       const currency = resolveCurrency(marker);
       const units = Number(`${whole.replace(/\D/g, '')}.${cents ?? 0}`);
       const magnitude = Math.round(units * 10 ** getDecimalCount(currency));

@@ -34,10 +34,18 @@ export interface DateMention extends LabelledMention<DateParts, 'date'> {
 type LabelledDate = LabelledMention<DateParts, 'date'>;
 
 const QUALIFIER_KINDS = [...PREPOSITION_KINDS, 'generic', 'next', 'instalment', 'discount'];
+/** The role of a period's last date, by the subject of the period's label. */
+const RANGE_END_ROLES: Partial<Record<Kind<'date'>, DateRole>> = {
+  term: 'end',
+  warranty: 'end',
+  payment: 'due',
+  issue: 'issue',
+};
 /** In characters. */
 const MAX_PREPOSITION_GAP = 12;
 const MAX_RANGE_GAP = 36;
 const MAX_TITLE_WORD_COUNT = 7;
+const MONEY_PATTERN = /\d[.,]\d\d(?![.,]?\d)/;
 
 /** Returns the kind of the nearest keyword that says what a date or duration is about. */
 export function getSubject({ preceding, following }: Label<'date'>): Kind<'date'> | undefined {
@@ -83,6 +91,8 @@ function getRole(mention: LabelledDate): DateRole {
   // The first words of a short label decide: "Date of this notice" is not about giving notice.
   const isShortLabel = !preposition && !segment.isProse && label.wordCount <= 4;
   if (isShortLabel && label.preceding.at(-1)?.kind === 'issue' && subject !== 'due') return 'issue';
+  if (!preposition && !segment.isProse && label.preceding.at(-1)?.kind === 'end' && subject === 'inspection')
+    return 'end';
   if (preposition === 'dated' && !['due', 'debit', 'end'].includes(subject ?? ''))
     return getDatedRole(mention);
   if (includesKind(label.preceding, 'next')) {
@@ -114,8 +124,20 @@ function getRole(mention: LabelledDate): DateRole {
     case 'inspection':
       return preposition === 'until' ? 'nextInspection' : subject;
     default:
-      return 'unrelated';
+      // In "Pay the service charge by 1 May", the nearest keyword is not the subject.
+      return preposition === 'until' && includesKind(label.preceding, 'payment', 'due', 'debit')
+        ? 'deadline'
+        : 'unrelated';
   }
+}
+
+/** True for a due date, a debit, and a deadline beside a payment verb or a sum of money. */
+export function isPaymentDate({ role, label, segment }: DateMention): boolean {
+  if (role !== 'deadline') return role === 'due' || role === 'debit';
+  return (
+    includesKind(label.preceding, 'payment', 'due', 'debit') ||
+    (segment.isProse && MONEY_PATTERN.test(segment.text))
+  );
 }
 
 /** A numeric date that does not exist in the document's order is read in the other order. */
@@ -138,8 +160,7 @@ export function findDateMentions(segments: Segment[], locale: string): DateMenti
     const date = value.year === null ? null : resolveDate({ value, isDayFirst }, value.year);
     if (previous && isRange(previous, mention)) {
       const subject = getSubject({ ...previous.label, following: [] });
-      const role =
-        subject === 'term' || subject === 'warranty' ? 'end' : subject === 'payment' ? 'due' : 'periodEnd';
+      const role = (subject && RANGE_END_ROLES[subject]) ?? 'periodEnd';
       return { ...mention, label: previous.label, isDayFirst, date, role };
     }
     return {
