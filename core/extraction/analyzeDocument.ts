@@ -3,6 +3,7 @@ import { buildSegments, type Segment } from './layout/segments';
 import { findAmountMentions, type AmountMention } from './values/amountRoles';
 import { findDateMentions, type DateMention } from './values/dateRoles';
 import { findDurationMentions, type DurationMention } from './values/durations';
+import { inferAmountRoles } from './values/inferAmountRoles';
 
 /** The layout and the labelled values that every field's scorer reads. */
 export interface AnalyzedDocument {
@@ -19,6 +20,6 @@ export function analyzeDocument({ pages, locale, defaultCurrency }: ExtractionIn
     segments,
     dates,
     durations: findDurationMentions(segments),
-    amounts: findAmountMentions(segments, dates, defaultCurrency),
+    amounts: inferAmountRoles(findAmountMentions(segments, dates, defaultCurrency), dates),
   };
 }

@@ -70,6 +70,18 @@ test('two equally likely totals are marked for checking and both offered', () =>
 test.each([
   ['a total that includes another charge', ['Goods  £80.00', 'Total including postage  £50.00']],
   ['a total that counts its items', ['Gift card  £80.00', 'Total 3 items  £50.00', 'Van  £70.00']],
+  [
+    'the gross column of a row',
+    ['Van  70.00', 'Excl. VAT    VAT      Incl. VAT', '40.00        10.00    50.00'],
+  ],
+  [
+    'a label above a sentence',
+    ['Balance to be paid this year  £50.00', 'Your instalments will be collected as follows:', '£90.00'],
+  ],
+  [
+    'a label with a deadline',
+    ['Amount due on or before 15 January  £50.00', 'Amount due after 15 January  £55.00'],
+  ],
   ['net plus tax under an unknown label', ['Labour  40.00', 'VAT  10.00', 'All in  50.00', 'Van  £70.00']],
   ['a balance under an unknown label', ['Total  £90.00', 'On account  -£40.00', 'Remainder  £50.00']],
   ['the balance after a deduction', ['Amount payable  £90.00', 'Relief  -£40.00', 'To pay  £50.00']],
@@ -100,3 +112,11 @@ test.each(['Plan  £19.99/month', 'It will be £19.99 each month by Direct Debit
     expect(extractFromRows(['Mobile contract', row, 'SIM  £30.00']).amount.value?.amountMinor).toBe(1999);
   },
 );
+
+test.each([
+  ['the amount paid for a policy', ['Policy schedule', 'You paid £50.00 for this, thank you.']],
+  ['the premium payable', ['Policy schedule', 'Gross premium  £90.00', 'Premium payable  £50.00']],
+  ['the sum received', ['Quittance', 'Loyer  40,00', 'Charges  10,00', 'Reçu la somme de 50,00 €']],
+])('reads %s', (_description, rows) => {
+  expect(extractFromRows(rows).amount.value?.amountMinor).toBe(5000);
+});

@@ -5,6 +5,15 @@ import { MIN_CONFIDENCE_THRESHOLD, type Candidate } from '../extraction';
 import { getRegion } from '../layout/segments';
 import { includesKind } from '../text/keywords';
 import type { AmountMention, AmountRole } from '../values/amountRoles';
+import {
+  getLargestMagnitude,
+  getMagnitude,
+  isConfirmedByArithmetic,
+  isReducedLater,
+  isRoundedLater,
+  MAX_CASH_ROUNDING_MINOR,
+  TOTAL_ROLES,
+} from './amountArithmetic';
 
 type RoleScores = Partial<Record<AmountRole, number>>;
 
@@ -40,6 +49,7 @@ const SCORES_BY_TYPE: Record<DocumentType, RoleScores> = {
     total: 0.64,
     recurring: 0.52,
     price: 0.5,
+    tendered: 0.57,
     generic: 0.3,
   },
   contract: {
@@ -56,73 +66,18 @@ const SCORES_BY_TYPE: Record<DocumentType, RoleScores> = {
   other: { payable: 0.66, grossTotal: 0.62, total: 0.56, credit: 0.55, generic: 0.28 },
 };
 
-const TOTAL_ROLES: AmountRole[] = ['payable', 'grossTotal', 'total', 'premium'];
-/** The number of neighbouring amounts that arithmetic is checked against. */
-const ARITHMETIC_WINDOW = 6;
-const MAX_CASH_ROUNDING_MINOR = 5;
-
-const getMagnitude = ({ value }: AmountMention) => Math.abs(value.amountMinor);
-
 const isBill = (type: DocumentType) => type === 'invoice' || type === 'receipt';
-
-function getLargestMagnitude(amounts: AmountMention[]): number {
-  return amounts.reduce((largest, amount) => Math.max(largest, getMagnitude(amount)), 0);
-}
-
-/** True if the amount is the sum of two earlier amounts or of the run before it, or is tender less change. */
-function isConfirmedByArithmetic(amounts: AmountMention[], index: number, magnitude: number): boolean {
-  const earlier = amounts
-    .slice(Math.max(0, index - ARITHMETIC_WINDOW), index)
-    .filter((other) => getMagnitude(other) > 0);
-  const terms = earlier.map(getMagnitude);
-  if (terms.some((term, termIndex) => terms.includes(magnitude - term, termIndex + 1))) return true;
-  let sum = 0;
-  if (earlier.reverse().some(({ value }, count) => (sum += value.amountMinor) === magnitude && count > 0))
-    return true;
-  const later = amounts.slice(index + 1, index + 1 + ARITHMETIC_WINDOW);
-  const change = later.find(({ role }) => role === 'change');
-  return (
-    !!change &&
-    later.some((other) => other !== change && getMagnitude(other) - getMagnitude(change) === magnitude)
-  );
-}
-
-/** True if a total that follows differs only by cash rounding. */
-function isRoundedLater(amounts: AmountMention[], index: number, magnitude: number): boolean {
-  return amounts.slice(index + 1, index + 4).some((other) => {
-    const difference = Math.abs(getMagnitude(other) - magnitude);
-    const isRounded = getMagnitude(other) % MAX_CASH_ROUNDING_MINOR === 0;
-    return (
-      TOTAL_ROLES.includes(other.role) && isRounded && difference > 0 && difference < MAX_CASH_ROUNDING_MINOR
-    );
-  });
-}
-
-/** True if a later balance is the amount less the deductions between them. */
-function isReducedLater(amounts: AmountMention[], index: number, magnitude: number): boolean {
-  let remainder = magnitude;
-  return amounts.slice(index + 1, index + 1 + ARITHMETIC_WINDOW).some((other) => {
-    const isBalance = other.role === 'payable' || other.role === 'credit';
-    if (
-      isBalance &&
-      remainder !== magnitude &&
-      remainder !== 0 &&
-      Math.abs(remainder) === getMagnitude(other)
-    )
-      return true;
-    remainder -= getMagnitude(other);
-    return false;
-  });
-}
 
 /** Returns the magnitude of a bill's last sum, or else of the largest amount. */
 function guessTotal(amounts: AmountMention[], type: DocumentType): number {
-  const isCandidate = ({ role }: AmountMention) => role in SCORES_BY_TYPE[type] && role !== 'tendered';
+  const isCandidate = ({ role }: AmountMention) => role in SCORES_BY_TYPE[type];
   const lastSum = amounts.findLast(
     (mention, index) =>
       isCandidate(mention) && isConfirmedByArithmetic(amounts, index, getMagnitude(mention)),
   );
-  return isBill(type) && lastSum ? getMagnitude(lastSum) : getLargestMagnitude(amounts.filter(isCandidate));
+  return isBill(type) && lastSum
+    ? getMagnitude(lastSum)
+    : getLargestMagnitude(amounts.filter((mention) => isCandidate(mention) && mention.role !== 'tendered'));
 }
 
 function scoreContext({ label, segment, role, value }: AmountMention, type: DocumentType): number {
@@ -130,6 +85,7 @@ function scoreContext({ label, segment, role, value }: AmountMention, type: Docu
     label.position === 'above' && (role === 'total' || /\d[.,]\d\d/.test(segment.below?.text ?? ''));
   const isTotalOfRole =
     (role === 'premium' && includesKind(label.preceding, 'total', 'grossTotal', 'payable')) ||
+    (type === 'policy' && role === 'payable' && includesKind(label.preceding, 'premium')) ||
     (type === 'contract' && role === 'total' && includesKind(label.preceding, 'recurring'));
   const isIncidental = segment.isProse && type !== 'invoice' && type !== 'policy' && role !== 'recurring';
   const isDeduction = value.amountMinor < 0 && !TOTAL_ROLES.includes(role) && role !== 'credit';

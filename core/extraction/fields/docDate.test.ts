@@ -62,6 +62,10 @@ test.each([
   ['after a place, beside another label', ['Verbale di accertamento     Roccalta, lì 08/12/2026']],
   ['after a place in a joined row', ['Appel de fonds de la résidence des Cèdres Lyon, le 08/12/2026']],
   ['of a credit note that quotes its invoice', ['Avoir', 'Sur facture 87 du 12/11/2026', '08/12/2026']],
+  [
+    'of an invoice that cites its quote',
+    ['Facture', '08/12/2026', 'Selon devis 118 du 02/11/2026', 'Total TTC  90,00 €'],
+  ],
   ['at the end of a statement period', ['Statement', 'Opening/Closing Date  09/11/2026 - 08/12/2026']],
   ['of a payslip’s payment', ['Payslip', 'Payment date  08/12/2026', 'Net pay  2,330.24']],
   [

@@ -5,7 +5,7 @@ import type { Candidate } from '../extraction';
 import { getRegion } from '../layout/segments';
 import { AMOUNT_CELL_PATTERN } from '../layout/sentences';
 import { getMedian } from '../layout/skew';
-import { countWords, getKeywords } from '../text/keywords';
+import { countWords, getKeywords, hasKeyword } from '../text/keywords';
 import { overlapsSpan } from '../text/tokens';
 import { resolveDate, type DateMention } from '../values/dateRoles';
 import { TIME_PATTERN } from '../values/dates';
@@ -47,6 +47,8 @@ function scoreRole(mention: DateMention, type: DocumentType): number {
       return isColumnHeader || segment.isProse ? 0.6 : label.wordCount > 1 ? 0.76 : 0.88;
     }
     case 'dated':
+      // "As per quote 12 dated ..." on an invoice dates the quote.
+      if (hasKeyword(segment, 'heading') && !hasKeyword(segment, 'heading', type)) return 0.55;
       return label.position === 'above' ? 0.7 : 0.83;
     case 'unlabelled':
       return scoreUnlabelled(mention, type);

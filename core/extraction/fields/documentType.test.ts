@@ -95,3 +95,12 @@ test('reads a heading that is worded as a sentence, above a table', () => {
   ];
   expect(extractFromRows(rows).type.value).toBe('invoice');
 });
+
+test('a letter that demands a sum within a term is an invoice', () => {
+  const rows = [
+    'Dear Ms Doyle',
+    'Balance: £263.50',
+    'This is unpaid. You must pay in full within the next 7 days.',
+  ];
+  expect(extractFromRows(rows).type.value).toBe('invoice');
+});

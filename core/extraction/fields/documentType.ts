@@ -3,7 +3,7 @@ import type { PageText } from '@/models/pageText';
 import type { AnalyzedDocument } from '../analyzeDocument';
 import type { Candidate } from '../extraction';
 import { getRegion } from '../layout/segments';
-import { countWords, getKeywords, hasKeyword } from '../text/keywords';
+import { countWords, getKeywords, hasKeyword, includesKind } from '../text/keywords';
 import { foldText } from '../text/tokens';
 import { isPaymentDate } from '../values/dateRoles';
 import { TIME_PATTERN } from '../values/dates';
@@ -54,11 +54,15 @@ function isTillReceipt(document: AnalyzedDocument): boolean {
 }
 
 function scoreStructure(document: AnalyzedDocument): Partial<Record<DocumentType, number>> {
-  const { segments, amounts, dates } = document;
+  const { segments, amounts, dates, durations } = document;
   const hasTotal = amounts.some(
     ({ role }) => role === 'payable' || role === 'grossTotal' || role === 'total',
   );
-  const hasDueDate = dates.some(isPaymentDate);
+  const hasDueDate =
+    dates.some(isPaymentDate) ||
+    durations.some(
+      ({ label }) => includesKind(label.preceding, 'within') && label.preceding.at(-1)?.kind === 'payment',
+    );
   const isDenied = segments.some((segment) => hasKeyword(segment, 'status', 'notInvoice'));
   return {
     invoice:

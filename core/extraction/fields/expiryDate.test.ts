@@ -84,6 +84,14 @@ test.each([
     'the end of the new term',
     ['Policy schedule', 'Renewal date  24/05/2026', 'Cover  24/05/2026 to 23/05/2027'],
   ],
+  [
+    'a label that also names the cover',
+    ['Policy schedule', 'Start of cover  24/05/2026', 'End of cover  23/05/2027'],
+  ],
+  [
+    'a warranty named after its duration',
+    ['Purchased  23/05/2026', 'Your order comes with a 1 year warranty.'],
+  ],
   ['a label that also names the inspection', ['Certificate', 'Expiry of the test  23/05/2027']],
 ])('finds %s', (_description, rows) => {
   expect(extractFromRows([...rows, 'Date  02/05/2026']).expiryDate.value).toBe('2027-05-23');

@@ -3,7 +3,7 @@ import type { DocumentType } from '@/models/document';
 import type { AnalyzedDocument } from '../analyzeDocument';
 import type { Candidate, Duration } from '../extraction';
 import { getRegion } from '../layout/segments';
-import { hasKeyword, includesKind } from '../text/keywords';
+import { countWords, hasKeyword, includesKind } from '../text/keywords';
 import { getSubject, type DateMention, type DateRole } from '../values/dateRoles';
 import { addDuration, type DurationMention } from '../values/durations';
 
@@ -56,6 +56,15 @@ function findAnchors(dates: DateMention[], { type, docDate }: ExpiryContext): An
   return start ? anchors.set('start', start) : anchors;
 }
 
+/** In "Your order comes with a 2 year warranty", the noun after the duration outranks a distant keyword. */
+function getDurationSubject({ label, segment, start, end }: DurationMention) {
+  const [previous] = label.preceding;
+  const [next] = label.following;
+  const isNamedAfter = next?.kind === 'warranty' && countWords(segment, end, next.start) === 0;
+  const isNamedBefore = previous?.kind === 'unrelated' && countWords(label.source, previous.end, start) === 0;
+  return isNamedAfter && !isNamedBefore ? next.kind : getSubject(label);
+}
+
 /** A shorter duration is as likely a notice period or an introductory offer. */
 function isLongTerm({ count, unit }: Duration): boolean {
   return unit === 'year' || (unit === 'month' && count >= 12);
@@ -69,7 +78,7 @@ function scoreDuration(
   const { label, segment, value } = mention;
   const { type, docDate } = context;
   const keywords = [...label.preceding, ...label.following];
-  const subject = getSubject(label);
+  const subject = getDurationSubject(mention);
   const isWarranty =
     includesKind(keywords, 'warranty') ||
     (type === 'warranty' &&

@@ -55,7 +55,10 @@ export function isRecipient(name: NameMention): boolean {
   const { segment, start } = name;
   const { above } = segment;
   const isBelowHonorific =
-    start === 0 && !!above && countWords(above) <= 2 && hasKeyword(above, 'party', 'honorific');
+    start === 0 &&
+    !!above &&
+    countWords(above) <= (isOrganisation(name) ? 1 : 2) &&
+    hasKeyword(above, 'party', 'honorific');
   const hasHonorific = getKeywords(segment, 'party', 'honorific').some(
     (honorific) => honorific.start === start,
   );

@@ -83,3 +83,8 @@ test('offers an organisation in the text for checking when there is no letterhea
   ]);
   expect(sender).toMatchObject({ value: 'Woonstichting De Sleutel', confidence: 0.5 });
 });
+
+test('an organisation below the recipient’s name is not the recipient', () => {
+  const rows = ['Eastbrook Council', 'Revenues, 1 Mill Road', 'Mr Pritchard', 'Eastbrook Council  £1,402.11'];
+  expect(extractFromRows(rows).sender.value).toBe('Eastbrook Council');
+});

@@ -58,7 +58,7 @@ function createPositions(rows: Cell[][]): Map<Cell, Position> {
         above &&
         upperParagraph?.parts.at(-1)?.cell === above &&
         isWrappedLine(above, cell) &&
-        !startsTableRow(above, positions.get(above)?.right, neighbours);
+        !startsTableRow({ cell: above, right: positions.get(above)?.right }, { cell, ...neighbours });
       const paragraph = isContinuation ? upperParagraph : { text: '', parts: [] };
       if (isContinuation) paragraph.text += ' ';
       paragraph.parts.push({ cell, offset: paragraph.text.length });

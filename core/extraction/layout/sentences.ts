@@ -41,17 +41,17 @@ export function isWrappedLine(upper: Cell, lower: Cell): boolean {
   return words.length >= MIN_LONG_LINE_WORD_COUNT && lowerCaseWordCount >= 4;
 }
 
-/**
- * True if the line below `upper` is a table cell instead of its continuation: `upper` reaches over that line's
- * `left` or `right` neighbour, or each line has an amount to its right.
- */
-export function startsTableRow(
-  upper: Cell,
-  upperRight: Cell | undefined,
-  { left, right }: { left?: Cell; right?: Cell },
-): boolean {
-  const spansColumns = (!!left && upper.left < left.right) || (!!right && right.left < upper.right);
-  return spansColumns || [upperRight, right].every((cell) => AMOUNT_CELL_PATTERN.test(cell?.text ?? ''));
+interface RowCell {
+  cell: Cell;
+  left?: Cell;
+  right?: Cell;
+}
+
+/** True if `lower` starts a table row: `upper` reaches over its neighbours, or is a label with its amount. */
+export function startsTableRow(upper: RowCell, { cell, left, right }: RowCell): boolean {
+  if ((left && upper.cell.left < left.right) || (right && right.left < upper.cell.right)) return true;
+  const isAmount = (other?: Cell) => AMOUNT_CELL_PATTERN.test(other?.text ?? '');
+  return isAmount(upper.right) && (isAmount(right) || /^\p{Lu}/u.test(cell.text));
 }
 
 function endsSentence(word: string): boolean {

@@ -1,8 +1,7 @@
 import { labelMentions, type Label } from '../layout/labels';
-import type { Segment } from '../layout/segments';
-import { countWords, getKeywords, hasKeyword, includesKind, type Keyword, type Kind } from '../text/keywords';
+import type { Mention, Segment } from '../layout/segments';
+import { countWords, getKeywords, includesKind, type Keyword, type Kind } from '../text/keywords';
 import { findAmounts, type AmountValue } from './amounts';
-import { isPaymentDate, type DateMention } from './dateRoles';
 
 export type AmountRole = Exclude<Kind<'amount'>, 'inclusive'> | 'unlabelled';
 
@@ -31,7 +30,6 @@ const ROLE_PRECEDENCE = [
 /** In characters. In a sentence, a keyword further from the value describes something else. */
 const MAX_PROSE_DISTANCE = 48;
 const MAX_TRAILING_DISTANCE = 36;
-const MAX_DEDUCTION_COUNT = 3;
 const COUNT_PATTERN = /[ (]\d\d? $/;
 
 function getKeywordRole(keywords: Keyword<'amount'>[]): AmountRole | undefined {
@@ -92,62 +90,12 @@ function getRole(mention: Omit<AmountMention, 'role'>): AmountRole {
   return isTrailingLabel ? trailingRole : (role ?? 'unlabelled');
 }
 
-/** True if the amount follows a tax and equals that tax plus the amount before it. */
-function isNetPlusTax(amounts: AmountMention[], index: number): boolean {
-  const [net, tax, gross] = [amounts[index - 2], amounts[index - 1], amounts[index]];
-  return (
-    !!net &&
-    !!gross &&
-    tax?.role === 'tax' &&
-    tax.value.amountMinor > 0 &&
-    tax.segment.rowIndex !== gross.segment.rowIndex &&
-    net.value.amountMinor + tax.value.amountMinor === gross.value.amountMinor
-  );
-}
-
-/** True if the amount is an earlier total less the deductions between them. */
-function isRemainingBalance(amounts: AmountMention[], index: number): boolean {
-  let sum = amounts[index]?.value.amountMinor ?? 0;
-  const earlier = amounts.slice(Math.max(0, index - MAX_DEDUCTION_COUNT - 1), index).reverse();
-  for (const [deductionCount, { role, value }] of earlier.entries()) {
-    if (role === 'total' || role === 'grossTotal') return deductionCount > 0 && value.amountMinor === sum;
-    if (role !== 'unrelated' && value.amountMinor >= 0) return false;
-    sum += Math.abs(value.amountMinor);
-  }
-  return false;
-}
-
-/** True if the amount is the only one in a sentence that sets a payment date without a condition. */
-function isInPaymentSentence(
-  amounts: AmountMention[],
-  index: number,
-  paymentSegments: Set<Segment>,
-): boolean {
-  const segment = amounts[index]?.segment;
-  return (
-    !!segment &&
-    segment.isProse &&
-    paymentSegments.has(segment) &&
-    amounts[index - 1]?.segment !== segment &&
-    amounts[index + 1]?.segment !== segment &&
-    !hasKeyword(segment, 'grammar', 'condition') &&
-    !hasKeyword(segment, 'date', 'instalment', 'discount', 'next')
-  );
-}
-
-/** Returns every amount of the document with the role that its label or, failing that, its context gives it. */
+/** Returns every amount of the document with the role that its label gives it. */
 export function findAmountMentions(
   segments: Segment[],
-  dates: DateMention[],
+  dates: Mention<unknown>[],
   defaultCurrency: string,
 ): AmountMention[] {
   const mentions = labelMentions(findAmounts(segments, dates, defaultCurrency), 'amount');
-  const amounts = mentions.map((mention) => ({ ...mention, role: getRole(mention) }));
-  const paymentSegments = new Set(dates.filter(isPaymentDate).map(({ segment }) => segment));
-  return amounts.map((amount, index) => {
-    if (amount.role !== 'unlabelled' && amount.role !== 'generic') return amount;
-    if (isRemainingBalance(amounts, index)) return { ...amount, role: 'payable' };
-    if (isNetPlusTax(amounts, index)) return { ...amount, role: 'grossTotal' };
-    return isInPaymentSentence(amounts, index, paymentSegments) ? { ...amount, role: 'total' } : amount;
-  });
+  return mentions.map((mention) => ({ ...mention, role: getRole(mention) }));
 }

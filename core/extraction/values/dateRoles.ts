@@ -90,9 +90,12 @@ function getRole(mention: LabelledDate): DateRole {
   if (preposition === 'after') return 'unrelated';
   // The first words of a short label decide: "Date of this notice" is not about giving notice.
   const isShortLabel = !preposition && !segment.isProse && label.wordCount <= 4;
-  if (isShortLabel && label.preceding.at(-1)?.kind === 'issue' && subject !== 'due') return 'issue';
-  if (!preposition && !segment.isProse && label.preceding.at(-1)?.kind === 'end' && subject === 'inspection')
-    return 'end';
+  const firstKind = label.preceding.at(-1)?.kind;
+  if (isShortLabel && firstKind === 'issue' && subject !== 'due') return 'issue';
+  // Likewise in "Start of cover" and "Expiry of the test".
+  const namesPeriod = subject === 'term' || subject === 'warranty' || subject === 'inspection';
+  if (!preposition && !segment.isProse && namesPeriod && (firstKind === 'start' || firstKind === 'end'))
+    return firstKind;
   if (preposition === 'dated' && !['due', 'debit', 'end'].includes(subject ?? ''))
     return getDatedRole(mention);
   if (includesKind(label.preceding, 'next')) {

@@ -120,7 +120,7 @@ export const FRENCH: Vocabulary = {
         prix de vente`,
       credit: `en votre faveur, à rembourser, trop-perçu, net à déduire, à votre crédit, solde créditeur,
         rembourserons, sera remboursé, vous sera remboursée, montant remboursé, trop versé`,
-      generic: 'montant, somme, solde, honoraires, frais, tarif, amende, don, participation',
+      generic: 'montant, somme, solde, honoraires, frais, tarif, amende, don, participation, date limite',
       subtotal: 'sous-total, ht, h.t, hors, htva, sous total, base ht',
       tax: 'tva, t.v.a, taxe, tps, tvq',
       inclusive: `comprise, comprises, compris, incluse, incluses, toutes, y compris, inclus, après remise,

@@ -109,7 +109,7 @@ export const ITALIAN: Vocabulary = {
       credit: `a credito, a suo favore, da rimborsare, a tuo favore, a vostro favore, rimborso,
         da accreditare, rimborseremo, totale accredito`,
       generic: `importo, somma, quota, sanzione, onorario, compenso, corrispettivo, tributo, costo,
-        contributo`,
+        contributo, data limite`,
       subtotal: 'subtotale, imponibile, totale merce, premio netto, totale parziale',
       tax: 'iva, imposta, imposte',
       inclusive: `inclusa, incluse, compresa, comprese, incluso, inclusi, compreso, compresi, comprensivo,
