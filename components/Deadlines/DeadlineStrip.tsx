@@ -13,7 +13,8 @@ import { SCREEN_MARGIN } from '@/styles/metrics';
 import { CountdownBadge } from './CountdownBadge';
 import { getDeadlinePrefix } from './deadlineLabels';
 
-const MAX_TITLE_WIDTH = 160;
+/** Two cards leave the edge of a third in view on a 390 pt screen. */
+const MAX_TITLE_WIDTH = 132;
 
 function DeadlineCard({ deadline }: { deadline: DeadlineSummary }) {
   const navigation = useNavigation();

@@ -47,12 +47,12 @@ export function SearchField({ text, placeholder, trailing, onChangeText }: Searc
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 8, paddingVertical: 8 },
+  card: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingRight: 8, paddingVertical: 8 },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: 10,
+    paddingLeft: 8,
     paddingRight: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -42,7 +42,7 @@ const RECENT_SAMPLES: Sample[] = [
   { title: 'Electricity, December', sender: 'Brightwell Energy', type: 'invoice', binder: 'Utilities', dateOffset: -6, amountMinor: 8450, dueOffset: 3 },
   { title: 'Home insurance', sender: 'Northgate Mutual', type: 'policy', binder: 'Insurance', dateOffset: -12, amountMinor: 31200, dueOffset: 12, expiryOffset: 353 },
   { title: 'Dishwasher warranty', sender: 'Pellam Hardware', type: 'warranty', binder: 'Warranties', dateOffset: -23, amountMinor: 42900, expiryOffset: 707 },
-  { title: 'Check-up and X-ray', sender: 'Harbour Dental', type: 'invoice', binder: 'Health', dateOffset: -32, amountMinor: 6800, dueOffset: -2 },
+  { title: 'Dental check-up', sender: 'Harbour Dental', type: 'invoice', binder: 'Health', dateOffset: -32, amountMinor: 6800, dueOffset: -2 },
   { title: 'Gas, autumn quarter', sender: 'Moorcroft Gas', type: 'invoice', binder: 'Utilities', dateOffset: -39, amountMinor: 13240, dueOffset: -18, isPaid: true },
   { title: 'Parking permit', sender: 'Ashby Borough Council', type: 'certificate', binder: 'Car', dateOffset: -45, expiryOffset: 18 },
   { title: 'Tenancy agreement', sender: 'Linden Lettings', type: 'contract', binder: 'Home', dateOffset: -120, expiryOffset: 245 },
