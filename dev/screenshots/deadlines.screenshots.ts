@@ -19,14 +19,15 @@ export const FLOWS: ScreenshotFlow[] = [
     async run(page, capture) {
       await openDeadlines(page);
       await capture('today');
+      await pressControl(page, 'Year', 'radio');
+      await capture('year');
+      await pressControl(page, 'Month', 'radio');
       await pressControl(page, /, 3 deadlines$/);
       await capture('day');
       await page.getByText('Late', { exact: true }).last().scrollIntoViewIfNeeded();
       await capture('list');
       await pressControl(page, /^Done: Electricity/, 'checkbox');
       await capture('done');
-      await pressControl(page, 'Year', 'radio');
-      await capture('year');
     },
   },
   {
