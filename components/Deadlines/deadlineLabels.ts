@@ -1,6 +1,5 @@
 import type { CalendarDate, LocalDateTime } from '@/models/calendarDate';
-import { MONTHS_PER_YEAR } from '@/models/calendarMonth';
-import { getYear } from '@/models/calendarMonth';
+import { MONTHS_PER_YEAR, getYear } from '@/models/calendarMonth';
 import type { DeadlineKind, DeadlineSummary } from '@/models/deadline';
 import type { Formatters } from '@/models/formatters';
 
