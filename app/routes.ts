@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BinderChoice } from '@/core/capture/draft';
 
 export type TabParamList = {
   Home: undefined;
@@ -9,7 +10,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
-  Camera: { draftId?: string };
+  Camera: { draftId?: string; binder?: BinderChoice };
   Review: { draftId: string };
   DraftPages: { draftId: string };
   ReviewQueue: undefined;

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Archive } from '@/core/archive/Archive';
 import { createTaskQueue } from '@/core/async';
+import type { BinderChoice } from '@/core/capture/draft';
 import { importBatch, type BatchFailure } from '@/core/capture/importBatch';
 import type { PickedFile } from '@/core/ports/filePicker';
 import type { DocumentSource } from '@/models/document';
@@ -12,7 +13,7 @@ interface BatchImportState {
   progress: { finishedCount: number; fileCount: number } | null;
   failures: BatchFailure[];
   /** Imports in the background, after any batch that is already running. */
-  enqueueFiles(files: PickedFile[], source: DocumentSource): void;
+  enqueueFiles(files: PickedFile[], source: DocumentSource, binder?: BinderChoice): void;
   cancel(): void;
   clearFailures(): void;
 }
@@ -32,13 +33,14 @@ export function createBatchImportStore(archive: Archive) {
     return {
       progress: null,
       failures: [],
-      enqueueFiles(files, source) {
+      enqueueFiles(files, source, binder) {
         const { signal } = abortController;
         advanceProgress(0, files.length);
         void enqueue(() =>
           importBatch(archive, {
             files,
             source,
+            binder,
             signal,
             requestPassword: (fileName, isRetry) => requestPassword({ fileName, isRetry }, signal),
             onFileFinished(failure) {

@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
 import type { Archive } from '@/core/archive/Archive';
-import type { Draft } from '@/core/capture/draft';
+import type { BinderChoice, Draft } from '@/core/capture/draft';
 import { discardDrafts } from '@/core/capture/draftRepository';
 import { importDraft } from '@/core/capture/importDraft';
 import { CancellationError } from '@/core/errors';
@@ -28,7 +28,7 @@ interface CameraState {
   discard(): Promise<void>;
 }
 
-export function createCameraStore(archive: Archive, targetDraftId: string | undefined) {
+export function createCameraStore(archive: Archive, targetDraftId?: string, binder?: BinderChoice) {
   const { fileSystem, imageProcessor } = archive.services;
   return createStore<CameraState>((set, get) => ({
     photo: null,
@@ -56,6 +56,7 @@ export function createCameraStore(archive: Archive, targetDraftId: string | unde
         files: [{ uri: photo.uri, name: 'Photo' }],
         source: 'camera',
         targetDraftId: draft?.id ?? targetDraftId,
+        binder,
         crop,
         requestPassword: () => Promise.reject(new CancellationError()),
       }).finally(get().discardPhoto);

@@ -1,3 +1,4 @@
+import type { BinderChoice } from '@/core/capture/draft';
 import type { PickedFile } from '@/core/ports/filePicker';
 
 export type CameraMode = 'wholeSheet' | 'page';
@@ -15,15 +16,20 @@ export type CaptureStep =
   | { name: 'failed'; message: string };
 
 export type CaptureDestination =
-  { screen: 'Camera'; draftId?: string } | { screen: 'Review'; draftId: string } | { screen: 'ReviewQueue' };
+  | { screen: 'Camera'; params: { draftId?: string; binder?: BinderChoice } }
+  | { screen: 'Review'; params: { draftId: string } }
+  | { screen: 'ReviewQueue' };
 
 export interface CaptureState {
   step: CaptureStep;
   /** The draft that receives the captured pages; undefined for a new document. */
   targetDraftId?: string;
+  /** The binder of the new documents; undefined if each gets a suggestion. */
+  targetBinder?: BinderChoice;
   /** The screen to open next. The component that opens it calls `clearDestination`. */
   destination: CaptureDestination | null;
   chooseSource(): void;
+  chooseSourceForBinder(binder?: BinderChoice): void;
   choosePageSource(targetDraftId?: string): void;
   openCamera(mode: CameraMode): Promise<void>;
   importFromPicker(source: 'files' | 'photos'): Promise<void>;

@@ -22,7 +22,7 @@ export function createCaptureStore(archive: Archive) {
 
   return createStore<CaptureState>((set, get) => {
     function finishCapture(destination: CaptureDestination | null): void {
-      set({ step: { name: 'idle' }, targetDraftId: undefined, destination });
+      set({ step: { name: 'idle' }, targetDraftId: undefined, targetBinder: undefined, destination });
     }
 
     function setProgress(step: CaptureStep, signal: AbortSignal): void {
@@ -45,20 +45,22 @@ export function createCaptureStore(archive: Archive) {
       input: Pick<ImportRequest, 'files' | 'source' | 'sourceUrl'>,
       signal: AbortSignal,
     ) {
-      const { targetDraftId } = get();
+      const { targetDraftId, targetBinder } = get();
       setProgress({ name: 'reading', pageIndex: 0, pageCount: input.files.length }, signal);
       const draft = await importDraft(archive, {
         ...input,
         targetDraftId,
+        binder: targetBinder,
         signal,
         onProgress: (pageIndex, pageCount) => setProgress({ name: 'reading', pageIndex, pageCount }, signal),
         requestPassword: (isRetry) => requestPassword({ isRetry }, signal),
       });
-      if (!signal.aborted) finishCapture(targetDraftId ? null : { screen: 'Review', draftId: draft.id });
+      if (!signal.aborted)
+        finishCapture(targetDraftId ? null : { screen: 'Review', params: { draftId: draft.id } });
     }
 
     function startBatch(files: PickedFile[], source: DocumentSource): void {
-      enqueueFiles(files, source);
+      enqueueFiles(files, source, get().targetBinder);
       finishCapture({ screen: 'ReviewQueue' });
     }
 
@@ -74,12 +76,14 @@ export function createCaptureStore(archive: Archive) {
       step: { name: 'idle' },
       destination: null,
       chooseSource: () => get().choosePageSource(),
+      chooseSourceForBinder: (targetBinder) => set({ step: { name: 'choosingSource' }, targetBinder }),
       choosePageSource: (targetDraftId) => set({ step: { name: 'choosingSource' }, targetDraftId }),
       openCamera: (mode) =>
         runOperation(async (signal) => {
           if (!(await camera.requestPermission())) return set({ step: { name: 'cameraDenied' } });
           const files = mode === 'wholeSheet' ? await documentScanner.scanPages() : 'unavailable';
-          if (files === 'unavailable') finishCapture({ screen: 'Camera', draftId: get().targetDraftId });
+          const params = { draftId: get().targetDraftId, binder: get().targetBinder };
+          if (files === 'unavailable') finishCapture({ screen: 'Camera', params });
           else if (files.length > 0) await readDocument({ files, source: 'camera' }, signal);
         }),
       importFromPicker: (source) =>

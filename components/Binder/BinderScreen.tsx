@@ -46,7 +46,7 @@ export function BinderScreen({ binderId }: { binderId?: string }) {
           {() => (
             <>
               {childBinders.length > 0 && <BinderList binders={childBinders} />}
-              <DocumentListHeader list={list} hasChildBinders={childBinders.length > 0} />
+              <DocumentListHeader list={list} binder={binder} hasChildBinders={childBinders.length > 0} />
             </>
           )}
         </QueryContent>

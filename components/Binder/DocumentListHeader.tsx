@@ -5,30 +5,35 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { useSharedStore } from '@/context/ArchiveContext';
+import type { Binder } from '@/models/binder';
 import { createCaptureStore } from '@/store/captureStore';
 import type { DocumentListState } from '@/store/documentListStore';
 import { FilterBar } from './FilterBar';
 
-function NoDocuments() {
-  const { chooseSource } = useSharedStore(createCaptureStore);
+function NoDocuments({ binder }: { binder?: Binder }) {
+  const { chooseSourceForBinder } = useSharedStore(createCaptureStore);
   return (
     <EmptyState
       icon={FilePlus}
       title="No documents here yet"
       message="Scan or import one, or move one here from another binder."
     >
-      <Button label="Scan or import" icon={ScanLine} onPress={chooseSource} />
+      <Button label="Scan or import" icon={ScanLine} onPress={() => chooseSourceForBinder(binder)} />
     </EmptyState>
   );
 }
 
 /** The filters above the documents, or the state that replaces them. */
-export function DocumentListHeader(props: { list: DocumentListState; hasChildBinders: boolean }) {
-  const { list, hasChildBinders } = props;
+export function DocumentListHeader(props: {
+  list: DocumentListState;
+  binder?: Binder;
+  hasChildBinders: boolean;
+}) {
+  const { list, binder, hasChildBinders } = props;
   return (
     <QueryContent query={list}>
       {({ documents, filterOptions }) => {
-        if (filterOptions.types.length === 0) return hasChildBinders ? null : <NoDocuments />;
+        if (filterOptions.types.length === 0) return hasChildBinders ? null : <NoDocuments binder={binder} />;
         return (
           <>
             <FilterBar list={list} options={filterOptions} />

@@ -5,15 +5,16 @@ import { useStore } from 'zustand';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { useAction } from '@/components/ui/useAction';
 import { useArchive } from '@/context/ArchiveContext';
+import type { BinderChoice } from '@/core/capture/draft';
 import { createCameraStore } from '@/store/cameraStore';
 import { CropEditor } from './CropEditor';
 import { Viewfinder } from './Viewfinder';
 
 /** Page mode. With `draftId`, it adds pages to that draft and returns to the previous screen. */
-export function CameraScreen({ draftId }: { draftId?: string }) {
+export function CameraScreen({ draftId, binder }: { draftId?: string; binder?: BinderChoice }) {
   const navigation = useNavigation();
   const archive = useArchive();
-  const [store] = useState(() => createCameraStore(archive, draftId));
+  const [store] = useState(() => createCameraStore(archive, draftId, binder));
   const { photo, draft, setPhoto, discardPhoto, addPage, discard } = useStore(store);
   const confirmCrop = useAction(addPage, 'Couldn’t add this page. Please take it again.');
   useEffect(() => discardPhoto, [discardPhoto]);

@@ -13,7 +13,7 @@ export function useCaptureNavigation(): void {
     clearDestination();
     // A share can arrive while another draft's Review is open, and `navigate` would reuse that screen.
     if (destination.screen === 'ReviewQueue') navigation.navigate('ReviewQueue');
-    else navigation.dispatch(StackActions.push(destination.screen, { draftId: destination.draftId }));
+    else navigation.dispatch(StackActions.push(destination.screen, destination.params));
   }, [destination, clearDestination, navigation]);
 }
 

@@ -3,6 +3,7 @@ import { CancellationError, getUserMessage } from '@/core/errors';
 import type { PickedFile } from '@/core/ports/filePicker';
 import type { FileSystem } from '@/core/ports/fileSystem';
 import type { DocumentSource } from '@/models/document';
+import type { BinderChoice } from './draft';
 import { importDraft } from './importDraft';
 import { ImportError, MAX_BATCH_FILE_COUNT, UNREADABLE_FILE_MESSAGE } from './importErrors';
 
@@ -14,6 +15,7 @@ export interface BatchFailure {
 interface BatchRequest {
   files: PickedFile[];
   source: DocumentSource;
+  binder?: BinderChoice;
   signal: AbortSignal;
   /** Rejects with `CancellationError` to skip the file. */
   requestPassword(fileName: string, isRetry: boolean): Promise<string>;
@@ -40,12 +42,13 @@ function getFailureMessage(error: unknown): string {
 
 /** Stores one draft per file. A failed file does not stop the rest; cancelling keeps the drafts so far. */
 export async function importBatch(archive: Archive, request: BatchRequest): Promise<void> {
-  const { files, source, signal } = request;
+  const { files, source, binder, signal } = request;
   for (const file of files) {
     if (signal.aborted) break;
     const failure = await importDraft(archive, {
       files: [file],
       source,
+      binder,
       signal,
       requestPassword: (isRetry) => request.requestPassword(file.name, isRetry),
     }).then(

@@ -5,7 +5,7 @@ import { hashFile } from '@/core/files/fileChunks';
 import type { PickedFile } from '@/core/ports/filePicker';
 import type { FileSystem } from '@/core/ports/fileSystem';
 import type { DocumentSource } from '@/models/document';
-import type { Draft, DraftPage } from './draft';
+import type { BinderChoice, Draft, DraftPage } from './draft';
 import { discardDrafts, getDraft, putDraft, updateDraft, updatePages } from './draftRepository';
 import { ImportError, MAX_PAGE_COUNT } from './importErrors';
 import { applyRecognizedTexts, recognizePendingPages } from './pendingText';
@@ -21,6 +21,8 @@ export interface ImportRequest extends ReadOptions {
   sourceUrl?: string;
   /** Appends the pages to this draft. If it no longer exists, they become a new draft. */
   targetDraftId?: string;
+  /** The binder that the user chose for a new draft. It replaces the suggestion. */
+  binder?: BinderChoice;
 }
 
 function assertAvailableStorage(fileSystem: FileSystem, uri: string): void {
@@ -72,7 +74,7 @@ async function importPages(
 async function appendPages(
   archive: Archive,
   transaction: Transaction,
-  { targetDraftId, source, sourceUrl }: ImportRequest,
+  { targetDraftId, source, sourceUrl, binder }: ImportRequest,
   pages: DraftPage[],
 ): Promise<Draft> {
   const targetDraft = targetDraftId ? await getDraft(transaction, targetDraftId) : null;
@@ -84,7 +86,7 @@ async function appendPages(
         source,
         sourceUrl: sourceUrl ?? null,
         pages,
-        corrections: {},
+        corrections: binder ? { binder } : {},
       };
   if (draft.pages.length > MAX_PAGE_COUNT) throw new ImportError('tooManyPages');
   await putDraft(transaction, draft);
