@@ -56,15 +56,10 @@ export function BackupForm({ header, documentCount, onDone }: BackupFormProps) {
       </Card>
       <ExcludedDraftsBanner />
       <Card isPadded>
-        <Banner
-          icon={KeyRound}
-          tone="warning"
-          message="Write your passphrase down. Without it, nobody can open the backup."
-        />
         <TextField
           {...INPUT_PROPS}
           label="Passphrase"
-          hint={`At least ${MIN_PASSPHRASE_LENGTH} characters, such as four random words.`}
+          hint={`At least ${MIN_PASSPHRASE_LENGTH} characters, such as four random words. Write it down.`}
           error={visibleErrors.passphrase}
           onChangeText={setPassphrase}
         />
@@ -74,6 +69,11 @@ export function BackupForm({ header, documentCount, onDone }: BackupFormProps) {
           error={visibleErrors.confirmation}
           onChangeText={setConfirmation}
           onSubmitEditing={() => submit.run()}
+        />
+        <Banner
+          icon={KeyRound}
+          tone="warning"
+          message="Without the passphrase, nobody can open the backup."
         />
       </Card>
       {progress !== null && <TransferSheet title="Backing up" fraction={progress} onCancel={cancel} />}
