@@ -56,5 +56,7 @@ export function formatCount(count: number, noun: string): string {
 
 export function formatByteCount(byteCount: number): string {
   if (byteCount < 1e6) return `${Math.ceil(byteCount / 1e3)} KB`;
-  return byteCount < 1e9 ? `${(byteCount / 1e6).toFixed(1)} MB` : `${(byteCount / 1e9).toFixed(2)} GB`;
+  return byteCount < 1e9
+    ? `${(byteCount / 1e6).toFixed(1)} MB`
+    : `${Number((byteCount / 1e9).toFixed(1))} GB`;
 }
