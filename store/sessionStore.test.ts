@@ -113,3 +113,11 @@ test('a closed session rejects further queries', async () => {
 
   await expect(countDocuments(archive.database)).rejects.toThrow();
 });
+
+test('closes an archive that was still opening', async () => {
+  const store = createSessionStore(createTestServices());
+
+  await Promise.all([store.getState().open(), store.getState().close()]);
+
+  await expect(store.getState().session.archive.database.query('SELECT 1')).rejects.toThrow('closed');
+});

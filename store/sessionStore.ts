@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Archive } from '@/core/archive/Archive';
 import { eraseArchive, isEraseInterrupted } from '@/core/archive/eraseArchive';
 import { openArchive } from '@/core/archive/openArchive';
+import { createTaskQueue } from '@/core/async';
 import { getSetting } from '@/core/database/settings';
 import { getUserMessage, UserFacingError } from '@/core/errors';
 import { DatabaseKeyError } from '@/core/ports/databaseDriver';
@@ -45,12 +46,16 @@ async function openSession(services: Services): Promise<Session> {
 }
 
 export function createSessionStore(services: Services) {
+  // `close` waits for an `open` that is still running.
+  const enqueue = createTaskQueue();
   return createStore<SessionState>((set, get) => {
     async function openAfter(prepare: () => Promise<void>, failureMessage: string): Promise<void> {
       set({ session: { status: 'opening' } });
       try {
-        await prepare();
-        set({ session: await openSession(services) });
+        await enqueue(async () => {
+          await prepare();
+          set({ session: await openSession(services) });
+        });
       } catch (error) {
         const message = getUserMessage(error, failureMessage);
         set({
@@ -66,10 +71,11 @@ export function createSessionStore(services: Services) {
           if (await isEraseInterrupted(services)) await closeAndErase(services);
           else services.fileSystem.deletePlaintextFiles();
         }, 'Nothing was changed. Please try again.'),
-      async close() {
-        const { session } = get();
-        if (session.status === 'ready') await session.archive.database.close();
-      },
+      close: () =>
+        enqueue(async () => {
+          const { session } = get();
+          if (session.status === 'ready') await session.archive.database.close();
+        }),
       async eraseAndReopen() {
         const { session } = get();
         if (session.status === 'opening') return;

@@ -47,13 +47,6 @@ export function BackupForm({ header, documentCount, onDone }: BackupFormProps) {
 
   return (
     <Screen {...header} footer={<Button label="Back up" isBusy={submit.isBusy} onPress={submit.run} />}>
-      <Card>
-        <ListRow
-          icon={HardDriveDownload}
-          title={`${formatCount(documentCount, 'document')} in one encrypted file`}
-          subtitle="With binders, deadlines and signatures"
-        />
-      </Card>
       <ExcludedDraftsBanner />
       <Card isPadded>
         <TextField
@@ -74,6 +67,13 @@ export function BackupForm({ header, documentCount, onDone }: BackupFormProps) {
           icon={KeyRound}
           tone="warning"
           message="Without the passphrase, nobody can open the backup."
+        />
+      </Card>
+      <Card>
+        <ListRow
+          icon={HardDriveDownload}
+          title={`${formatCount(documentCount, 'document')} in one encrypted file`}
+          subtitle="With binders, deadlines and signatures"
         />
       </Card>
       {progress !== null && <TransferSheet title="Backing up" fraction={progress} onCancel={cancel} />}

@@ -9,7 +9,10 @@ import { importFile, pressControl, renderApp, typeText } from '@/test/renderApp'
 async function pickTwoPhotos() {
   const services = await renderApp();
   const photo = await createLetterPhoto(SAMPLE_BILL);
-  services.filePicker.nextFiles = [await createPickedFile(services, photo), await createPickedFile(services, photo)];
+  services.filePicker.nextFiles = [
+    await createPickedFile(services, photo),
+    await createPickedFile(services, photo),
+  ];
   await pressControl('Add a document');
   await pressControl(/^Photos/);
   return services;
