@@ -5,7 +5,7 @@ export type Corner = (typeof CORNERS)[number];
 
 const MIN_CROP_FRACTION = 0.1;
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
@@ -44,8 +44,8 @@ export function getCornerDirection(corner: Corner): { x: number; y: number } {
 
 function moveEdge(start: number, length: number, direction: number, offset: number): [number, number] {
   const end = start + length;
-  if (direction > 0) return [start, clamp(end + offset, start + MIN_CROP_FRACTION, 1) - start];
-  const movedStart = clamp(start + offset, 0, end - MIN_CROP_FRACTION);
+  if (direction > 0) return [start, clampNumber(end + offset, start + MIN_CROP_FRACTION, 1) - start];
+  const movedStart = clampNumber(start + offset, 0, end - MIN_CROP_FRACTION);
   return [movedStart, end - movedStart];
 }
 

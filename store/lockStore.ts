@@ -40,7 +40,7 @@ export function createLockStore({ database, services }: Archive) {
 
   return createStore<LockState>((set, get) => {
     /** Any successful authentication unlocks, because the timeout can elapse while a prompt is open. */
-    async function authenticate(promptMessage: string): Promise<AuthenticationResult> {
+    async function authenticateUser(promptMessage: string): Promise<AuthenticationResult> {
       if (isPromptOpen) return 'cancelled';
       isPromptOpen = true;
       const result = await authenticator.authenticate(promptMessage).catch(() => 'failed' as const);
@@ -66,7 +66,7 @@ export function createLockStore({ database, services }: Archive) {
       if (!shouldPrompt) return set({ isAppActive: true });
 
       set({ isAppActive: true, isLocked: true, lastResult: null });
-      void authenticate(UNLOCK_PROMPT);
+      void authenticateUser(UNLOCK_PROMPT);
     }
 
     return {
@@ -89,14 +89,14 @@ export function createLockStore({ database, services }: Archive) {
         };
       },
       async unlock() {
-        await authenticate(UNLOCK_PROMPT);
+        await authenticateUser(UNLOCK_PROMPT);
       },
       async unlockWithoutScreenLock() {
         // Removing the screen lock requires the passcode, so the owner has already authenticated.
-        if ((await authenticate(UNLOCK_PROMPT)) === 'noScreenLock') set(UNLOCKED);
+        if ((await authenticateUser(UNLOCK_PROMPT)) === 'noScreenLock') set(UNLOCKED);
       },
       async setEnabled(isEnabled) {
-        const result = await authenticate(isEnabled ? 'Turn on the app lock' : 'Turn off the app lock');
+        const result = await authenticateUser(isEnabled ? 'Turn on the app lock' : 'Turn off the app lock');
         if (result === 'cancelled') return;
         if (result === 'failed' || (result === 'noScreenLock' && isEnabled)) {
           throw new UserFacingError(

@@ -39,14 +39,14 @@ export function createRestoreStore(services: Services, archive: Archive | null) 
     const runner = createTransferRunner((progress) => set({ progress: progress ?? 0 }));
     let file: FileReader | null = null;
 
-    function finish(step: RestoreStep): void {
+    function finishRestore(step: RestoreStep): void {
       file?.close();
       file = null;
       set({ step });
     }
 
     function showFailure(error: unknown): void {
-      finish({
+      finishRestore({
         name: 'chooseSource',
         errorMessage: getUserMessage(error, 'Couldn’t restore. Please try again.'),
       });
@@ -89,11 +89,12 @@ export function createRestoreStore(services: Services, archive: Archive | null) 
               : replaceUnreadableArchive(services, source, options),
           )
           .then(
-            (result) => finish(result ? { name: 'done', result } : { name: 'chooseSource' }),
+            (result) => finishRestore(result ? { name: 'done', result } : { name: 'chooseSource' }),
             showFailure,
           );
       },
-      cancel: () => (get().step.name === 'restore' ? runner.cancel() : finish({ name: 'chooseSource' })),
+      cancel: () =>
+        get().step.name === 'restore' ? runner.cancel() : finishRestore({ name: 'chooseSource' }),
     };
   });
 }

@@ -3,7 +3,7 @@ import { createBinder } from '@/core/binders/createBinder';
 import { insertRow, updateRow } from '@/core/database/rows';
 import { setSetting } from '@/core/database/settings';
 import { LICENSE_SETTING } from '@/core/license/license';
-import { synchronize } from '@/core/sync/synchronize';
+import { synchronizeArchive } from '@/core/sync/synchronizeArchive';
 import { enableSync } from '@/core/sync/syncSetup';
 import { FakeSyncKeychain } from '@/dev/fakes/FakeSyncKeychain';
 import { FakeSyncStore } from '@/dev/FakeSyncStore';
@@ -70,7 +70,7 @@ export const PLAINTEXT_PATTERN =
   /Electricity|Brightwell|Utilities|Alex Morgan|confidential|Pay the bill|attachments/;
 
 export async function synchronizeInOrder(...archives: Archive[]): Promise<void> {
-  for (const archive of archives) await synchronize(archive);
+  for (const archive of archives) await synchronizeArchive(archive);
 }
 
 /** Returns two phones that have synced one binder with one document. */

@@ -6,7 +6,7 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { DraftPage } from '@/core/capture/draft';
-import { clamp } from '@/models/cropFrame';
+import { clampNumber } from '@/models/cropFrame';
 import type { Rectangle } from '@/models/page';
 import { FIXED_COLORS } from '@/styles/colors';
 import { RADII } from '@/styles/metrics';
@@ -28,7 +28,7 @@ export function PageExcerpt({ page, region, onPress }: PageExcerptProps) {
   const [{ width }, onLayout] = useLayoutSize();
   const height = (width * page.height) / page.width;
   const regionCentre = (region.y + region.height / 2) * height;
-  const top = -clamp(regionCentre - EXCERPT_HEIGHT / 2, 0, Math.max(0, height - EXCERPT_HEIGHT));
+  const top = -clampNumber(regionCentre - EXCERPT_HEIGHT / 2, 0, Math.max(0, height - EXCERPT_HEIGHT));
   return (
     <Touchable
       aria-label="Enlarge this part of the page"

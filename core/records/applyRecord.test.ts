@@ -1,6 +1,6 @@
 import type { Archive } from '@/core/archive/Archive';
 import { insertRow } from '@/core/database/rows';
-import { synchronize } from '@/core/sync/synchronize';
+import { synchronizeArchive } from '@/core/sync/synchronizeArchive';
 import { createSnapshot } from '@/dev/simulation/archiveSnapshot';
 import {
   addTestBinder,
@@ -14,7 +14,7 @@ import {
 import { RECOVERY_BINDER_ID } from './repairs';
 
 /** Syncs until both phones have seen each other's changes, and returns the archive that they agree on. */
-async function converge(local: Archive, remote: Archive) {
+async function convergeArchives(local: Archive, remote: Archive) {
   await synchronizeInOrder(local, remote, local, remote);
   const snapshot = await createSnapshot(local);
   expect(await createSnapshot(remote)).toEqual(snapshot);
@@ -29,7 +29,7 @@ test('opposite binder moves keep the later move and leave no cycle', async () =>
   await editRow(local, 'binders', binderId, { parentId: otherId });
   await editRow(remote, 'binders', otherId, { parentId: binderId });
 
-  const { binders } = await converge(local, remote);
+  const { binders } = await convergeArchives(local, remote);
 
   expect(Object.fromEntries(binders.map(({ id, parentId }) => [id, parentId]))).toEqual({
     [binderId]: null,
@@ -45,7 +45,7 @@ test('concurrent moves never nest binders four deep', async () => {
   await editRow(local, 'binders', binderId, { parentId: topId });
   await editRow(remote, 'binders', bottomId, { parentId: childId });
 
-  const { binders } = await converge(local, remote);
+  const { binders } = await convergeArchives(local, remote);
 
   expect(binders.filter(({ parentId }) => parentId !== null)).toHaveLength(2);
 });
@@ -57,7 +57,7 @@ test('a document added to a binder that another phone deleted moves to the recov
   await deleteRow(local, 'binders', binderId);
   const documentId = await addTestDocument(remote, binderId);
 
-  const { documents } = await converge(local, remote);
+  const { documents } = await convergeArchives(local, remote);
 
   expect(documents.find(({ id }) => id === documentId)?.binderId).toBe(RECOVERY_BINDER_ID);
 });
@@ -67,7 +67,7 @@ test('emptying and deleting a binder needs no recovery binder', async () => {
   await editRow(local, 'documents', documentId, { binderId: await addTestBinder(local, 'Home') });
   await deleteRow(local, 'binders', binderId);
 
-  const { binders } = await converge(local, remote);
+  const { binders } = await convergeArchives(local, remote);
 
   expect(binders.map(({ name }) => name)).toEqual(['Home']);
 });
@@ -75,17 +75,17 @@ test('emptying and deleting a binder needs no recovery binder', async () => {
 test('a binder that arrives after its document replaces its placeholder', async () => {
   const { syncStore, local, remote } = await createSyncedDevices();
   const binderId = await addTestBinder(local, 'Car');
-  await synchronize(local);
+  await synchronizeArchive(local);
   const binderBlobId = (await syncStore.list()).at(-1);
   await addTestDocument(local, binderId);
-  await synchronize(local);
+  await synchronizeArchive(local);
   jest
     .spyOn(syncStore, 'list')
     .mockResolvedValueOnce([...syncStore.blobs.keys()].filter((id) => id !== binderBlobId));
-  await synchronize(remote);
+  await synchronizeArchive(remote);
   expect(await listColumn(remote, 'binders', 'name')).toEqual(['Recovered', 'Utilities']);
 
-  await converge(local, remote);
+  await convergeArchives(local, remote);
 
   expect(await listColumn(remote, 'binders', 'name')).toEqual(['Car', 'Utilities']);
 });
@@ -96,5 +96,5 @@ test('two rules for one sender become one', async () => {
   await insertRow(local.database, 'sender_rules', { ...rule, id: 'first', type: 'invoice' });
   await insertRow(remote.database, 'sender_rules', { ...rule, id: 'second', type: 'receipt' });
 
-  expect((await converge(local, remote)).sender_rules).toHaveLength(1);
+  expect((await convergeArchives(local, remote)).sender_rules).toHaveLength(1);
 });

@@ -6,7 +6,7 @@ import type { Unsubscribe } from '@/core/ports/system';
 import { raiseClock } from '@/core/records/logicalClock';
 import { cancelBackgroundTransfers } from '@/core/records/transferQueue';
 import { getSyncMessage, RemoteCopyReplacedError } from './syncErrors';
-import { synchronize } from './synchronize';
+import { synchronizeArchive } from './synchronizeArchive';
 import { notifySubscribers } from './syncRun';
 import { getPendingClock, getSyncSettings, replaceSyncState } from './syncState';
 
@@ -94,7 +94,7 @@ export class SyncScheduler {
     }
     if (await replaceSyncState(database, 'error', 'pending')) await notifySubscribers(this.archive);
     this.onActivity({ phase: 'running', progress: 0 });
-    await synchronize(this.archive, (progress) => this.onActivity({ progress }));
+    await synchronizeArchive(this.archive, (progress) => this.onActivity({ progress }));
     this.retryCount = 0;
     this.onActivity({ phase: 'idle', failureMessage: null });
     this.scheduleRun(POLL_INTERVAL_MS);

@@ -14,7 +14,7 @@ import {
 import { formatRecoveryCode, SYNC_KEY_LENGTH } from './recoveryCode';
 import { deleteRemoteCopy, hasRemoteCopy } from './remoteCopy';
 import { RecoveryCodeError, RemoteCopyReplacedError } from './syncErrors';
-import { synchronize } from './synchronize';
+import { synchronizeArchive } from './synchronizeArchive';
 import { SYNC_KEY_NAME } from './syncKey';
 import { disableSync, enableSync, findRemoteCopy, resetRemoteCopy, restoreRemoteCopy } from './syncSetup';
 import { getSyncSettings } from './syncState';
@@ -29,7 +29,7 @@ test('sync is off by default and calls nothing', async () => {
   const { archive, services } = await createDevice();
   await addTestDocument(archive, await addTestBinder(archive));
 
-  await synchronize(archive);
+  await synchronizeArchive(archive);
 
   expect(services.syncStore.callCounts).toEqual({ put: 0, get: 0, delete: 0, list: 0 });
 });
@@ -50,7 +50,7 @@ test('the recovery code opens the existing copy', async () => {
   const { archive, code } = await createDeviceWithoutKey();
 
   await enableSync(archive, code.toLowerCase());
-  await synchronize(archive);
+  await synchronizeArchive(archive);
 
   expect(await listColumn(archive, 'documents', 'title')).toEqual(['Electricity, December']);
 });
@@ -73,7 +73,7 @@ test('turning sync off and on again uploads nothing', async () => {
 
   await disableSync(local);
   await enableSync(local);
-  await synchronize(local);
+  await synchronizeArchive(local);
 
   expect(syncStore.callCounts.put).toBe(putCount);
 });
@@ -84,7 +84,7 @@ test('a reset leaves no blob of the old key', async () => {
   await addTestDocument(archive, await addTestBinder(archive));
 
   await resetRemoteCopy(archive);
-  await synchronize(archive);
+  await synchronizeArchive(archive);
 
   expect(await listColumn(archive, 'documents', 'syncState')).toEqual(['synced']);
   expect(oldIds.filter((blobId) => syncStore.blobs.has(blobId))).toEqual([]);
@@ -119,7 +119,7 @@ test('another phone keeps its documents and stops syncing when the copy is delet
   const { syncStore, local, remote } = await createSyncedDevices();
   await deleteRemoteCopy(local);
 
-  await expect(synchronize(remote)).rejects.toBeInstanceOf(RemoteCopyReplacedError);
+  await expect(synchronizeArchive(remote)).rejects.toBeInstanceOf(RemoteCopyReplacedError);
 
   expect(await listColumn(remote, 'documents', 'syncState')).toEqual(['local']);
   expect(syncStore.blobs.size).toBe(0);
@@ -130,7 +130,7 @@ test('documents whose copy was deleted by another phone count as having no copy'
   remoteDevice.services.clock.setNow(new Date(2028, 0, 1));
   await deleteRemoteCopy(local);
 
-  await synchronize(remote).catch(() => undefined);
+  await synchronizeArchive(remote).catch(() => undefined);
 
   expect([await hasRemoteCopy(remote), await isBackupOverdue(remote)]).toEqual([false, true]);
 });
@@ -140,7 +140,7 @@ test('two phones that each created a key converge on one', async () => {
   const archives = [(await createDevice(account)).archive, (await createDevice(account)).archive] as const;
   for (const archive of archives) await addTestDocument(archive, await addTestBinder(archive));
   await Promise.all(archives.map((archive) => enableSync(archive)));
-  for (const archive of archives) await synchronize(archive).catch(() => enableSync(archive));
+  for (const archive of archives) await synchronizeArchive(archive).catch(() => enableSync(archive));
 
   await synchronizeInOrder(...archives, ...archives);
 

@@ -15,7 +15,7 @@ import {
   storeCredentials,
   type SyncCredentials,
 } from './syncKey';
-import { beginSyncRun } from './synchronize';
+import { beginSyncRun } from './synchronizeArchive';
 import { notifySubscribers } from './syncRun';
 import { countDamagedBlobs, getSyncSettings, setSyncEnabled } from './syncState';
 

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { eraseArchive } from '@/core/archive/eraseArchive';
-import { synchronize } from '@/core/sync/synchronize';
+import { synchronizeArchive } from '@/core/sync/synchronizeArchive';
 import { enableSync } from '@/core/sync/syncSetup';
 import { createBackupBytes, offerBackupFile } from '../samples/sampleBackup';
 import { withArchive } from '../samples/withArchive';
@@ -10,7 +10,7 @@ import type { Scenario } from './scenario';
 export const BACKUP_SCENARIOS: Record<string, Scenario> = {
   'sync-on': (services) => withArchive(services, (archive) => enableSync(archive)),
   synced: (services) =>
-    withArchive(services, (archive) => enableSync(archive).then(() => synchronize(archive))),
+    withArchive(services, (archive) => enableSync(archive).then(() => synchronizeArchive(archive))),
   'icloud-slow': ({ syncStore }) => (syncStore.delayMs = 400),
   'icloud-full': ({ syncStore }) => (syncStore.failure = 'quotaExceeded'),
   'icloud-signed-out': ({ syncStore }) => (syncStore.failure = 'notSignedIn'),

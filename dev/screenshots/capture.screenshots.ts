@@ -37,7 +37,7 @@ async function chooseSource(page: Page, name: RegExp): Promise<void> {
   await pressControl(page, name);
 }
 
-async function download(page: Page, address: string): Promise<void> {
+async function downloadAddress(page: Page, address: string): Promise<void> {
   await page.getByLabel('Link to the file').fill(address);
   await pressControl(page, /^Download$/);
 }
@@ -54,13 +54,13 @@ export const FLOWS: ScreenshotFlow[] = [
       await page.evaluate(() => services.network.setOnline(true));
       await pressControl(page, /^Open Settings/);
       await pressControl(page, /^Web address/);
-      await download(page, 'http://example.com/bill.pdf');
+      await downloadAddress(page, 'http://example.com/bill.pdf');
       await capture('address');
-      await download(page, 'example.com/stalled');
+      await downloadAddress(page, 'example.com/stalled');
       await capture('downloading');
       await pressControl(page, /^Cancel$/);
       await chooseSource(page, /^Web address/);
-      await download(page, 'example.com/missing');
+      await downloadAddress(page, 'example.com/missing');
       await waitForText(page, 'Couldn’t download');
       await capture('download-failed');
       await pressControl(page, /^Close$/);

@@ -3,7 +3,7 @@ import { unlockBackup } from '@/core/backup/readBackup';
 import { restoreBackup } from '@/core/backup/restoreBackup';
 import type { DatabaseDriver } from '@/core/ports/databaseDriver';
 import { SyncStoreError } from '@/core/ports/syncStore';
-import { synchronize } from '@/core/sync/synchronize';
+import { synchronizeArchive } from '@/core/sync/synchronizeArchive';
 import { enableSync } from '@/core/sync/syncSetup';
 import { FakeSyncKeychain } from '../fakes/FakeSyncKeychain';
 import { FakeSyncStore } from '../FakeSyncStore';
@@ -86,7 +86,9 @@ async function runStep(simulation: Simulation): Promise<void> {
   }
   const syncingDevices = devices.filter(() => random.getBoolean(0.45));
   await Promise.all(
-    syncingDevices.map((device) => runWithFaults(simulation, device, () => synchronize(device.archive))),
+    syncingDevices.map((device) =>
+      runWithFaults(simulation, device, () => synchronizeArchive(device.archive)),
+    ),
   );
   for (const device of syncingDevices) await assertValidArchive(device);
 }
@@ -99,7 +101,7 @@ async function synchronizeUntilIdle({ devices, syncStore }: Simulation): Promise
     const previousCount = countTransfers();
     for (const { archive } of devices) {
       // A record can wait for a chunk that a later phone of this round uploads again.
-      await synchronize(archive).catch((error: unknown) =>
+      await synchronizeArchive(archive).catch((error: unknown) =>
         assert.ok(error instanceof SyncStoreError, error as Error),
       );
     }
@@ -137,7 +139,7 @@ export async function simulateSeed(seed: number, createDriver?: () => DatabaseDr
   const expected = await assertValidArchive(firstDevice);
   history.assertConsistent(expected);
   const newDevice = await joinAccount(account);
-  await synchronize(newDevice.archive);
+  await synchronizeArchive(newDevice.archive);
   for (const device of [...devices, newDevice]) {
     assert.deepEqual(await assertValidArchive(device), expected);
     await assertFullySynced(device, account.syncStore);

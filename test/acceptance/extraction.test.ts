@@ -13,7 +13,7 @@ const ENERGY_BILL = ['Brightwell Energy', 'Invoice', 'Electricity, 268 kWh  £80
 const PLAIN_INVOICE = ['Finch Design Ltd', 'Invoice', 'Total  £90.00'];
 const POLICY = ['Kite Mutual', 'Policy schedule', 'Cover ends  31/08/2027', 'You must give 30 days’ notice.'];
 
-function propose(archive: Archive, rows: string[], corrections: Draft['corrections'] = {}) {
+function proposeValues(archive: Archive, rows: string[], corrections: Draft['corrections'] = {}) {
   return createProposal(archive, extractFromRows(rows), corrections);
 }
 
@@ -28,7 +28,7 @@ async function saveRows(archive: Archive, rows: string[], corrections: Draft['co
     corrections,
   };
   await archive.database.write((transaction) => putDraft(transaction, draft));
-  await saveDraft(archive, draft, await propose(archive, rows, corrections));
+  await saveDraft(archive, draft, await proposeValues(archive, rows, corrections));
 }
 
 function createBinderChoice(name: string) {
@@ -42,7 +42,7 @@ beforeEach(async () => {
 });
 
 test('a clear topic proposes a new binder', async () => {
-  const { values } = await propose(archive, POLICY);
+  const { values } = await proposeValues(archive, POLICY);
 
   expect(values.binder).toMatchObject({ id: null, name: 'Insurance', leadDays: 30 });
 });
@@ -50,7 +50,7 @@ test('a clear topic proposes a new binder', async () => {
 test('a binder named after the topic in another language is suggested', async () => {
   await createBinder(archive, { ...createBinderChoice('Strom'), parentId: null });
 
-  expect((await propose(archive, ENERGY_BILL)).values.binder.name).toBe('Strom');
+  expect((await proposeValues(archive, ENERGY_BILL)).values.binder.name).toBe('Strom');
 });
 
 test('a binder whose documents share the topic is suggested', async () => {
@@ -58,17 +58,20 @@ test('a binder whose documents share the topic is suggested', async () => {
     binder: createBinderChoice('Blue shelf'),
   });
 
-  expect((await propose(archive, ENERGY_BILL)).values.binder.name).toBe('Blue shelf');
+  expect((await proposeValues(archive, ENERGY_BILL)).values.binder.name).toBe('Blue shelf');
 });
 
 test('without a topic or a binder, a new binder is named after the type', async () => {
-  expect((await propose(archive, PLAIN_INVOICE)).values.binder).toMatchObject({ id: null, name: 'Bills' });
+  expect((await proposeValues(archive, PLAIN_INVOICE)).values.binder).toMatchObject({
+    id: null,
+    name: 'Bills',
+  });
 });
 
 test('without a topic, the most recently used binder is marked for checking', async () => {
   await saveRows(archive, POLICY);
 
-  const proposal = await propose(archive, PLAIN_INVOICE);
+  const proposal = await proposeValues(archive, PLAIN_INVOICE);
 
   expect(proposal.values.binder.name).toBe('Insurance');
   expect(listUncertainFields(proposal, {})).toContain('binder');
@@ -78,7 +81,7 @@ test('a corrected binder overrides the topic for every spelling of that sender',
   await createBinder(archive, { ...createBinderChoice('Utilities'), parentId: null });
   await saveRows(archive, ENERGY_BILL, { binder: createBinderChoice('Cottage') });
 
-  const { values } = await propose(archive, ['BRIGHTWELL ENERGY LTD', ...ENERGY_BILL.slice(1)]);
+  const { values } = await proposeValues(archive, ['BRIGHTWELL ENERGY LTD', ...ENERGY_BILL.slice(1)]);
 
   expect(values.binder.name).toBe('Cottage');
 });
@@ -86,7 +89,7 @@ test('a corrected binder overrides the topic for every spelling of that sender',
 test('a rule’s type applies when the text is inconclusive', async () => {
   await saveRows(archive, PLAIN_INVOICE, { type: 'contract' });
 
-  const { values } = await propose(archive, [
+  const { values } = await proposeValues(archive, [
     'Finch Design Ltd',
     'Sketches of the kitchen and the hall follow.',
   ]);
@@ -97,11 +100,11 @@ test('a rule’s type applies when the text is inconclusive', async () => {
 test('a rule’s type yields to conclusive text', async () => {
   await saveRows(archive, PLAIN_INVOICE, { type: 'contract' });
 
-  expect((await propose(archive, PLAIN_INVOICE)).values.type).toBe('invoice');
+  expect((await proposeValues(archive, PLAIN_INVOICE)).values.type).toBe('invoice');
 });
 
 test('an unpaid invoice without a due date is marked for checking', async () => {
-  expect(listUncertainFields(await propose(archive, PLAIN_INVOICE), {})).toContain('dueDate');
+  expect(listUncertainFields(await proposeValues(archive, PLAIN_INVOICE), {})).toContain('dueDate');
 });
 
 test('saving a policy creates a renewal deadline on the last day to give notice', async () => {

@@ -1,4 +1,4 @@
-import { synchronize } from '@/core/sync/synchronize';
+import { synchronizeArchive } from '@/core/sync/synchronizeArchive';
 import { enableSync, resetRemoteCopy } from '@/core/sync/syncSetup';
 import { createSnapshot } from '@/dev/simulation/archiveSnapshot';
 import { expectConsistentArchive } from '../archiveConsistency';
@@ -18,7 +18,7 @@ beforeAll(async () => {
 
 async function startSync(archive) {
   await enableSync(archive);
-  await synchronize(archive);
+  await synchronizeArchive(archive);
 }
 
 async function runWithCrash({ prepare, operation }, writeIndex: number) {

@@ -6,7 +6,7 @@ import { createReviewLoader } from '@/core/capture/draftReview';
 import { splitDraft } from '@/core/capture/editPages';
 import { saveDraft } from '@/core/capture/saveDraft';
 import { deleteDocuments } from '@/core/documents/deleteDocuments';
-import { synchronize } from '@/core/sync/synchronize';
+import { synchronizeArchive } from '@/core/sync/synchronizeArchive';
 import { enableSync } from '@/core/sync/syncSetup';
 import { addDraft } from '@/dev/samples/addDocument';
 import { createLetterPdf } from '@/dev/samples/letterPdf';
@@ -28,7 +28,7 @@ async function savePart(draftId) {
 async function joinAccount() {
   const device = await createDevice(account);
   await enableSync(device.archive);
-  await synchronize(device.archive);
+  await synchronizeArchive(device.archive);
   return device.archive;
 }
 
@@ -69,7 +69,7 @@ describe('deleting one part of a split PDF', () => {
   test('keeps the file on both phones and in the sync store', async () => {
     await savePart(secondId);
     await enableSync(archive);
-    await synchronize(archive);
+    await synchronizeArchive(archive);
     const remote = await joinAccount();
 
     await deleteDocuments(remote, [firstId]);
@@ -81,7 +81,7 @@ describe('deleting one part of a split PDF', () => {
 
   test('keeps the file when the deletion and the other part sync in one run', async () => {
     await enableSync(archive);
-    await synchronize(archive);
+    await synchronizeArchive(archive);
     const remote = await joinAccount();
 
     await deleteDocuments(archive, [firstId]);
@@ -94,7 +94,7 @@ describe('deleting one part of a split PDF', () => {
 
   test('keeps the file when the deleting phone has not seen the other part', async () => {
     await enableSync(archive);
-    await synchronize(archive);
+    await synchronizeArchive(archive);
     const remote = await joinAccount();
 
     await deleteDocuments(remote, [firstId]);

@@ -1,6 +1,6 @@
 import type { KeywordKinds, Vocabulary } from '../vocabulary/vocabulary';
 import { getLexicon, type LexiconEntry, type TrieNode } from './lexicon';
-import { MIN_OCR_TOLERANT_LENGTH, tokenize, type Span, type Token } from './tokens';
+import { MIN_OCR_TOLERANT_LENGTH, tokenizeText, type Span, type Token } from './tokens';
 
 /** The `kind` of a month or a number word is its value in digits. */
 type Kinds = KeywordKinds & { month: string; number: string };
@@ -57,7 +57,7 @@ function matchAffixes({ key, end, isNumber }: Token): Match[] {
 }
 
 export function analyzeText(text: string): AnalyzedText {
-  const tokens = tokenize(text);
+  const tokens = tokenizeText(text);
   const keywords: Record<string, (Span & LexiconEntry)[]> = {};
   tokens.forEach((token, tokenIndex) => {
     const { start } = token;

@@ -1,6 +1,6 @@
 import { VOCABULARIES } from '../vocabulary';
 import type { Vocabulary } from '../vocabulary/vocabulary';
-import { foldText, mergeConfusableLetters, tokenize } from './tokens';
+import { foldText, mergeConfusableLetters, tokenizeText } from './tokens';
 
 export interface LexiconEntry {
   group: string;
@@ -34,7 +34,7 @@ function addPhrase(lexicon: Lexicon, phrase: string, entry: LexiconEntry): void 
     affixes.set(affix, addEntry(affixes.get(affix) ?? [], entry));
   }
   let node = lexicon.root;
-  for (const { key } of tokenize(phrase)) {
+  for (const { key } of tokenizeText(phrase)) {
     const child = node.children.get(key) ?? { entries: [], children: new Map() };
     node.children.set(key, child);
     node = child;

@@ -34,7 +34,7 @@ function toWordKey(word: string): string {
 }
 
 /** Splits `text` into runs of letters and runs of digits. */
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), ({ 0: match, 1: digits, index }) => ({
     key: digits ?? toWordKey(match),
     isNumber: digits !== undefined,

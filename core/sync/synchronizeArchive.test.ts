@@ -16,7 +16,7 @@ import {
   synchronizeInOrder,
 } from '@/test/syncDevices';
 import { forgetDamagedBlobs } from './blobJournal';
-import { synchronize } from './synchronize';
+import { synchronizeArchive } from './synchronizeArchive';
 import { enableSync } from './syncSetup';
 import { getSyncSummary } from './syncState';
 
@@ -25,7 +25,7 @@ async function uploadFullArchive() {
   const { archive } = await createDevice(account);
   await fillArchive(archive);
   await enableSync(archive);
-  await synchronize(archive);
+  await synchronizeArchive(archive);
   return { ...account, account, archive };
 }
 
@@ -34,7 +34,7 @@ test('an empty install gets an identical archive', async () => {
   const newDevice = await createDevice(account);
 
   await enableSync(newDevice.archive);
-  await synchronize(newDevice.archive);
+  await synchronizeArchive(newDevice.archive);
 
   expect(await createSnapshot(newDevice.archive)).toEqual(await createSnapshot(archive));
 });
@@ -85,7 +85,7 @@ test('edits to different fields both survive', async () => {
 test('an edit replaces what it saw, although its phone’s clock is behind', async () => {
   const { local, localDevice, remote, documentId } = await createSyncedDevices();
   localDevice.services.clock.setNow(new Date(2040, 0, 1));
-  await synchronize(local);
+  await synchronizeArchive(local);
   await editRow(local, 'documents', documentId, { title: 'First' });
   await synchronizeInOrder(local, remote);
 
@@ -100,7 +100,7 @@ test('an edit removes the revision that it supersedes', async () => {
   const blobCount = syncStore.blobs.size;
   await editRow(local, 'documents', documentId, { title: 'Gas' });
 
-  await synchronize(local);
+  await synchronizeArchive(local);
 
   expect(syncStore.blobs.size).toBe(blobCount);
 });
@@ -149,7 +149,7 @@ test.each<[string, (blobIds: string[]) => Promise<string[]>]>([
   const blobIds = await syncStore.list();
   syncStore.list = () => list(blobIds);
 
-  await synchronize(remote).catch(() => undefined);
+  await synchronizeArchive(remote).catch(() => undefined);
 
   expect(await createSnapshot(remote)).toEqual(expected);
   expect([...syncStore.blobs.keys()]).toEqual(blobIds);
@@ -160,7 +160,7 @@ test('a blob that vanished from the store is uploaded again', async () => {
   const blobIds = await syncStore.list();
   syncStore.blobs.delete(blobIds.at(-2) ?? '');
 
-  await synchronize(local);
+  await synchronizeArchive(local);
 
   expect((await syncStore.list()).sort()).toEqual(blobIds.sort());
 });
@@ -171,7 +171,7 @@ test.each([
 ])('a damaged %s blob is reported and skipped', async (_description, blobIndex) => {
   const { syncStore, local, remote, binderId, documentId } = await createSyncedDevices();
   await addTestDocument(local, binderId);
-  await synchronize(local);
+  await synchronizeArchive(local);
   flipLastByte([...syncStore.blobs.values()].at(blobIndex));
   await editRow(local, 'documents', documentId, { title: 'Gas' });
 
@@ -184,16 +184,16 @@ test.each([
 test('a damaged blob is downloaded again only on request', async () => {
   const { syncStore, local, remote, documentId } = await createSyncedDevices();
   await editRow(local, 'documents', documentId, { title: 'Gas' });
-  await synchronize(local);
+  await synchronizeArchive(local);
   const blob = [...syncStore.blobs.values()].at(-1);
   flipLastByte(blob);
-  await synchronize(remote);
+  await synchronizeArchive(remote);
   flipLastByte(blob);
-  await synchronize(remote);
+  await synchronizeArchive(remote);
   expect(await listColumn(remote, 'documents', 'title')).not.toEqual(['Gas']);
 
   await forgetDamagedBlobs(remote.database);
-  await synchronize(remote);
+  await synchronizeArchive(remote);
 
   expect(await listColumn(remote, 'documents', 'title')).toEqual(['Gas']);
 });
@@ -204,7 +204,7 @@ test('a damaged local file marks only its document as failed', async () => {
   flipLastByte([...localDevice.services.fileSystem.files.values()].at(-1));
   await addTestDocument(local, binderId);
 
-  await synchronize(local);
+  await synchronizeArchive(local);
 
   expect(await listColumn(local, 'documents', 'syncState')).toEqual(['error', 'synced', 'synced']);
 });
@@ -214,7 +214,7 @@ test('a record that fails validation does not hold back the others', async () =>
   await editRow(local, 'documents', documentId, { docDate: 'soon' });
   await addTestDocument(local, binderId);
 
-  await synchronize(local);
+  await synchronizeArchive(local);
 
   expect(await listColumn(local, 'documents', 'syncState')).toEqual(['error', 'synced']);
 });

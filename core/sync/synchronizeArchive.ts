@@ -50,7 +50,10 @@ async function exchangeChanges(run: SyncRun): Promise<void> {
  * Downloads, merges, uploads and removes superseded blobs, once. It does nothing while sync is not active, and
  * the next run continues an interrupted one. Rejects with `CancellationError` if a foreground transfer starts.
  */
-export function synchronize(archive: Archive, onProgress?: TransferOptions['onProgress']): Promise<void> {
+export function synchronizeArchive(
+  archive: Archive,
+  onProgress?: TransferOptions['onProgress'],
+): Promise<void> {
   return runBackgroundTransfer(archive, async (signal) => {
     throwIfCancelled(signal);
     if (!(await getSyncSettings(archive.database)).isActive) return;
