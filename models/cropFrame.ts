@@ -1,13 +1,10 @@
+import { clampNumber } from './numbers';
 import type { Rectangle, Size } from './page';
 
 export const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 export type Corner = (typeof CORNERS)[number];
 
 const MIN_CROP_FRACTION = 0.1;
-
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
 
 /** Returns the largest rectangle with the aspect ratio of `content` that is centred in `container`, inside `margin`. */
 export function fitRectangle(content: Size, container: Size, margin = 0): Rectangle {

@@ -6,7 +6,7 @@ import { Thumbnail } from '@/components/ui/Thumbnail';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { DraftPage } from '@/core/capture/draft';
-import { clampNumber } from '@/models/cropFrame';
+import { clampNumber } from '@/models/numbers';
 import type { Rectangle } from '@/models/page';
 import { FIXED_COLORS } from '@/styles/colors';
 import { RADII } from '@/styles/metrics';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { clampNumber } from '@/models/numbers';
 import { toSmoothPath, type Point, type Stroke } from '@/models/signature';
 import { FIXED_COLORS } from '@/styles/colors';
 import { RADII } from '@/styles/metrics';
@@ -27,7 +28,7 @@ export function SignaturePad({ strokes, onStrokeStart, onStrokeMove }: Signature
   const [padWidth, setPadWidth] = useState(Infinity);
 
   function clampToPad({ x, y }: Point): Point {
-    return { x: Math.max(0, Math.min(padWidth, x)), y: Math.max(0, Math.min(PAD_HEIGHT, y)) };
+    return { x: clampNumber(x, 0, padWidth), y: clampNumber(y, 0, PAD_HEIGHT) };
   }
 
   const drawGesture = Gesture.Pan()

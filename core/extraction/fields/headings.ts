@@ -1,4 +1,5 @@
 import type { DocumentType } from '@/models/document';
+import { clampNumber } from '@/models/numbers';
 import type { Mention, Segment } from '../layout/segments';
 import { AMOUNT_CELL_PATTERN } from '../layout/sentences';
 import { countWords, getKeywords, hasKeyword, type Keyword } from '../text/keywords';
@@ -73,7 +74,7 @@ function getWordingWeight(segment: Segment, keyword: Keyword<'heading'>): number
 
 function getWeight(segment: Segment, keyword: Keyword<'heading'>): number {
   const { cell, rowIndex, rowFraction } = segment;
-  const fontBonus = Math.min(MAX_FONT_BONUS, Math.max(0, (cell.fontScale - 1.1) * 4));
+  const fontBonus = clampNumber((cell.fontScale - 1.1) * 4, 0, MAX_FONT_BONUS);
   const weight = isMention(segment, keyword) ? 0.5 : getWordingWeight(segment, keyword) + fontBonus;
   const rowFactor = rowIndex < 6 || rowFraction < 0.5 ? 1 - rowFraction / 4 : 0.5;
   return weight * rowFactor * (cell.pageIndex === 0 ? 1 : 0.5);
